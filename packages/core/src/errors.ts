@@ -1,0 +1,46 @@
+/** Every cause that a user can be told. The app has one translated sentence for each. */
+export const errorCodes = [
+  "albumTooDeep",
+  "badName",
+  "badReply",
+  "badRequest",
+  "cancelled",
+  "damaged",
+  "diskFull",
+  "emptyFile",
+  "fileTooLarge",
+  "forbidden",
+  "inCloud",
+  "locked",
+  "noPermission",
+  "notFound",
+  "offline",
+  "overQuota",
+  "tooManyItems",
+  "unavailable",
+  "unknown",
+  "unreadable",
+  "unsupportedType",
+  "videoNeedsPlan",
+] as const;
+
+export type ErrorCode = (typeof errorCodes)[number];
+
+export class AppError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, options?: ErrorOptions) {
+    super(code, options);
+    this.name = "AppError";
+    this.code = code;
+  }
+}
+
+export function codeOf(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : "unknown";
+}
+
+/** React Native's AbortSignal carries no reason, so the cause is named here. */
+export function stopIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new AppError("cancelled");
+}

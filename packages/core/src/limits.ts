@@ -1,0 +1,14 @@
+const MB = 1000 ** 2;
+
+export const limits = {
+  fileBytes: 20_000 * MB,
+  importItems: 10_000,
+  albumDepth: 8,
+  albumNameLength: 60,
+  messageLength: 20_000,
+  attachmentBytes: 100 * MB,
+  voiceMs: 15 * 60_000,
+  jsonBytes: MB,
+  previewPixels: 250_000_000,
+  trashDays: 30,
+} as const;

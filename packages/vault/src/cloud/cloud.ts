@@ -1,0 +1,22 @@
+import type { StoreApi } from "zustand/vanilla";
+
+import type { Usage } from "@photo-vault/core";
+
+import type { Item } from "../library/model.ts";
+
+export interface CloudStatus {
+  /** The last answer, kept across restarts. */
+  usage: Usage | null;
+  reachable: boolean;
+}
+
+/** Backup and sync for one unlocked account vault. It works by itself as the library changes. */
+export interface Cloud {
+  status: StoreApi<CloudStatus>;
+  /** Sends all that waits, failed items too, and takes in what changed. Resolves when no more can be done now. */
+  sync(): Promise<void>;
+  /** Sends again every piece and the record of items whose server copy is lost or damaged. */
+  resend(itemIds: readonly string[]): Promise<void>;
+  /** Brings the item's originals to this device and checks their hashes. Throws `offline` or `damaged`. */
+  download(item: Item): Promise<void>;
+}

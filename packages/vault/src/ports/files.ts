@@ -1,0 +1,18 @@
+import type { ByteSink, ByteSource } from "@photo-vault/core";
+
+/** The app's private folder, kept out of system backups. Paths are relative, with "/". */
+export interface Files {
+  /** Makes missing folders and replaces an existing file. This and its writes throw `diskFull`. */
+  create(path: string): Promise<ByteSink>;
+  /** Throws `notFound`. */
+  open(path: string): Promise<ByteSource>;
+  /** Forces closed files and their folders to disk. Throws `unavailable` where that cannot be done. */
+  flush(paths: readonly string[]): Promise<void>;
+  /** Deletes a file, or a folder with all in it. A missing one is no error. */
+  remove(path: string): Promise<void>;
+  freeBytes(): Promise<number>;
+  /** False where the system may evict the files, as a browser does without persistent storage. */
+  isPermanent(): Promise<boolean>;
+  /** Deletes the plaintext that libraries leave in the app's own temporary folders. */
+  sweepTemporary(): Promise<void>;
+}

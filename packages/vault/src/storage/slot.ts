@@ -1,0 +1,36 @@
+import { importTables } from "../import/tables.ts";
+import { inboxTables } from "../inbox/inbox.ts";
+import { libraryTables } from "../library/tables.ts";
+import type { Database, Ports } from "../ports/index.ts";
+import { originalTables } from "../removal/originals.ts";
+import { migrate } from "./migrate.ts";
+import { SealedFiles, sealedFileTables } from "./sealed-files.ts";
+
+/** What one PIN guards: a database and a folder of sealed files. It stays open while locked. */
+export interface Slot {
+  name: string;
+  db: Database;
+  files: SealedFiles;
+}
+
+const areas = {
+  files: sealedFileTables,
+  library: libraryTables,
+  inbox: inboxTables,
+  imports: importTables,
+  originals: originalTables,
+};
+
+/** Call once a launch for each slot. */
+export async function openSlot(ports: Ports, name: string): Promise<Slot> {
+  const db = await ports.databases.open(name);
+  for (const [area, steps] of Object.entries(areas)) await migrate(db, area, steps);
+  const files = new SealedFiles(ports, db, name);
+  await files.discardLeftovers();
+  return { name, db, files };
+}
+
+export async function eraseSlot(ports: Ports, name: string): Promise<void> {
+  await ports.databases.remove(name);
+  await ports.files.remove(name);
+}
