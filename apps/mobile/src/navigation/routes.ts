@@ -1,0 +1,23 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Vault: undefined;
+  Documents: undefined;
+  Chats: undefined;
+  Settings: undefined;
+};
+
+/** Every screen of an open vault, with its parameters. Each has a line in shell/screens.ts. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+// Types `useNavigation()` everywhere.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,10 @@
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider />
+    </GestureHandlerRootView>
+  );
+}
