@@ -1,0 +1,8 @@
+import type { KeyValue } from "@photo-vault/vault";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+export const settings: KeyValue = {
+  get: (key) => AsyncStorage.getItem(key),
+  set: (key, value) => AsyncStorage.setItem(key, value),
+  remove: (key) => AsyncStorage.removeItem(key),
+};
