@@ -1,0 +1,55 @@
+import { View } from "react-native";
+
+import { radius, size, space } from "@photo-vault/design";
+
+import { Button } from "./Button";
+import { ProgressBar } from "./ProgressBar";
+import { clearStatus, useStatus } from "./status";
+import { Text } from "./Text";
+import { makeStyles } from "./theme";
+import { useFocused } from "./use-focused";
+
+/** Sits at the bottom of its parent. `Screen` has one; only a screen built without it needs this. */
+export function StatusLine() {
+  const styles = useStyles();
+  const status = useStatus((state) => state.status);
+  if (!useFocused() || !status) return null;
+  const { text, action, progress, failed } = status;
+  return (
+    <View pointerEvents="box-none" style={styles.place}>
+      <View testID="status-line" role="alert" style={styles.line}>
+        <View style={styles.words}>
+          <Text tone={failed ? "danger" : "text"}>{text}</Text>
+          {progress !== undefined && <ProgressBar value={progress} label={text} />}
+        </View>
+        {action && (
+          <Button
+            kind="plain"
+            label={action.label}
+            onPress={() => {
+              clearStatus();
+              return action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  place: { position: "absolute", left: space.md, right: space.md, bottom: 0, alignItems: "center" },
+  line: {
+    width: "100%",
+    maxWidth: size.readable,
+    flexDirection: "row",
+    alignItems: "center",
+    marginBottom: space.xs,
+    backgroundColor: colors.card,
+    borderColor: colors.outline,
+    borderWidth: size.border,
+    borderRadius: radius.card,
+    boxShadow: "0 4px 16px rgba(11, 11, 11, 0.16)",
+  },
+  words: { flex: 1, gap: space.sm, padding: space.md },
+}));

@@ -1,0 +1,117 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { radius, size, space } from "@photo-vault/design";
+
+import type { Action } from "./Button";
+import { Icon } from "./Icon";
+import type { Glyph } from "./Icon";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+import { makeStyles } from "./theme";
+import { useAction } from "./use-action";
+
+export interface BarItem extends Action {
+  icon: Glyph;
+  selected?: boolean;
+  disabled?: boolean;
+  /** A count, shown when above zero. */
+  badge?: number;
+}
+
+function BarButton({ item, role }: { item: BarItem; role: "tab" | "button" }) {
+  const styles = useStyles();
+  const [run] = useAction(item.onPress);
+  const isTab = role === "tab";
+  const tone = isTab && !item.selected ? "secondary" : "text";
+  return (
+    <Tap
+      role={role}
+      aria-selected={isTab ? item.selected : undefined}
+      disabled={item.disabled}
+      testID={item.testID}
+      onPress={run}
+      style={styles.button}
+    >
+      {isTab && item.selected && <View style={styles.marker} />}
+      <Icon icon={item.icon} tone={tone} filled={!isTab && item.selected} />
+      <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {item.label}
+      </Text>
+      {item.badge ? (
+        <View style={styles.badge}>
+          <Text variant="small" tone="onFill" maxFontSizeMultiplier={1}>
+            {item.badge > 99 ? "99+" : item.badge}
+          </Text>
+        </View>
+      ) : null}
+    </Tap>
+  );
+}
+
+function Bar({ role, children }: { role: "tablist" | "toolbar"; children: ReactNode }) {
+  return (
+    <View role={role} style={useStyles().bar}>
+      {children}
+    </View>
+  );
+}
+
+/** The inset bar below the main screens. It takes its own room and never covers content. */
+export function TabBar({ tabs }: { tabs: readonly BarItem[] }) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  return (
+    <View style={[useStyles().dock, { paddingBottom }]}>
+      <Bar role="tablist">
+        {tabs.map((tab) => (
+          <BarButton key={tab.label} item={tab} role="tab" />
+        ))}
+      </Bar>
+    </View>
+  );
+}
+
+/** The same bar with up to five actions, for a Screen's footer. */
+export function ActionBar({ actions }: { actions: readonly BarItem[] }) {
+  return (
+    <Bar role="toolbar">
+      {actions.map((action) => (
+        <BarButton key={action.label} item={action} role="button" />
+      ))}
+    </Bar>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  dock: { paddingTop: space.sm, paddingHorizontal: space.md, backgroundColor: colors.page },
+  bar: {
+    width: "100%",
+    maxWidth: size.readable,
+    alignSelf: "center",
+    flexDirection: "row",
+    backgroundColor: colors.card,
+    borderColor: colors.outline,
+    borderWidth: size.border,
+    borderRadius: radius.card,
+  },
+  button: { flex: 1, minHeight: size.tab, alignItems: "center", justifyContent: "center", gap: 2 },
+  marker: {
+    position: "absolute",
+    top: -size.border,
+    left: 14,
+    right: 14,
+    height: 2,
+    backgroundColor: colors.fill,
+  },
+  badge: {
+    position: "absolute",
+    top: space.xs,
+    left: "55%",
+    minWidth: 16,
+    alignItems: "center",
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.fill,
+  },
+}));

@@ -1,0 +1,23 @@
+import type { ComponentProps } from "react";
+import { Text as NativeText, StyleSheet } from "react-native";
+
+import { typeScale } from "@photo-vault/design";
+import type { TextVariant, Tone } from "@photo-vault/design";
+
+import { useTheme } from "./theme";
+
+const variants = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({ numbers: { fontVariant: ["tabular-nums"] } });
+
+type TextProps = ComponentProps<typeof NativeText> & { variant?: TextVariant; tone?: Tone };
+
+export function Text({ variant = "body", tone = "text", style, ...rest }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[variants[variant], styles.numbers, { color: colors[tone] }, style]}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export * from "./metrics.ts";
+export * from "./themes.ts";
