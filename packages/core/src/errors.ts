@@ -1,6 +1,7 @@
 /** Every cause that a user can be told. The app has one translated sentence for each. */
 export const errorCodes = [
   "accountDeleted",
+  "albumInItself",
   "albumTooDeep",
   "badAddress",
   "badEmail",

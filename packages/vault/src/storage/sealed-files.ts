@@ -83,13 +83,14 @@ export class SealedFiles {
 
   /** Deletes those of the files that are loose. An owned file is never touched. */
   async discard(ids: readonly string[]): Promise<void> {
+    if (ids.length === 0) return;
     const loose = await this.#db.query<{ id: string }>(
       `SELECT id FROM loose_files WHERE id IN ${LIST}`,
       [listOf(ids)],
     );
     if (loose.length === 0) return;
     for (const { id } of loose) await this.#ports.files.remove(this.path(id));
-    await this.#db.commit([this.keep(ids)]);
+    await this.#db.commit([this.keep(loose.map(({ id }) => id))]);
   }
 
   /** For launch only: later, a loose file may be one that is being written. */

@@ -1,5 +1,6 @@
+import { Arrivals, IMPORT_PURPOSE } from "../import/arrivals.ts";
 import { importTables } from "../import/tables.ts";
-import { inboxTables } from "../inbox/inbox.ts";
+import { Inbox, inboxTables } from "../inbox/inbox.ts";
 import { libraryTables } from "../library/tables.ts";
 import type { Database, Ports } from "../ports/index.ts";
 import { originalTables } from "../removal/originals.ts";
@@ -11,6 +12,8 @@ export interface Slot {
   name: string;
   db: Database;
   files: SealedFiles;
+  inbox: Inbox;
+  arrivals: Arrivals;
 }
 
 const areas = {
@@ -27,7 +30,8 @@ export async function openSlot(ports: Ports, name: string): Promise<Slot> {
   for (const [area, steps] of Object.entries(areas)) await migrate(db, area, steps);
   const files = new SealedFiles(ports, db, name);
   await files.discardLeftovers();
-  return { name, db, files };
+  const inbox = new Inbox(ports, db, files);
+  return { name, db, files, inbox, arrivals: new Arrivals(inbox, await inbox.ids(IMPORT_PURPOSE)) };
 }
 
 export async function eraseSlot(ports: Ports, name: string): Promise<void> {

@@ -1,0 +1,60 @@
+import type { ByteSource } from "@photo-vault/core";
+import type { GalleryAccess, GalleryPick, IncomingFile, PartRole } from "@photo-vault/vault";
+
+export interface GalleryEntry extends GalleryPick {
+  isVideo: boolean;
+}
+
+export interface GalleryPicker {
+  /** Asks for the whole library (in a browser, for a folder) unless it is held. Call it from a tap. */
+  requestAccess(): Promise<GalleryAccess>;
+  /** Browser only: grants another folder in place of the present one. */
+  changeFolder?: () => Promise<GalleryAccess>;
+  /** iOS only, with full access: the system picker's asset ids. Elsewhere the app shows its own grid. */
+  pickAssets?: () => Promise<GalleryPick[]>;
+  /** Photos and videos, newest first, a page at a time. */
+  list(): AsyncIterable<GalleryEntry[]>;
+  /** A small picture for the grid, never cached on disk. Null where there is none. */
+  thumbnail(entry: GalleryEntry): Promise<MediaUrl | null>;
+}
+
+/** System pickers that hand over copies, so the originals stay. An empty list means cancelled. */
+export interface FilePicker {
+  pickMedia(): Promise<IncomingFile[]>;
+  pickDocuments(): Promise<IncomingFile[]>;
+}
+
+export interface MediaUrl {
+  uri: string;
+  release(): void;
+}
+
+/** Decrypted bytes as something that an image or a player can load. */
+export interface MediaUrls {
+  /** A small picture, held in memory only. */
+  ofBytes(bytes: Uint8Array, mime: string): MediaUrl;
+  /** Any size. Takes over `source` and closes it. A phone writes a temporary file until release. */
+  ofSource(source: ByteSource, mime: string, signal: AbortSignal): Promise<MediaUrl>;
+  /** For the lock. */
+  releaseAll(): void;
+}
+
+export interface OutgoingFile {
+  /** The user's own text: adapters make it safe as a file name. */
+  name: string;
+  mime: string;
+  role: PartRole;
+  open(): Promise<ByteSource>;
+}
+
+/** Takes one item's files at a time, so that a Live Photo stays a pair. Overwrites nothing. */
+export type Destination = (files: readonly OutgoingFile[], signal: AbortSignal) => Promise<void>;
+
+export interface SaveOut {
+  /** Null where the device has no gallery to save to. */
+  toGallery: (() => Promise<Destination>) | null;
+  /** A folder that the user picks; in a browser, downloads when `itemCount` is 1. Throws `cancelled`. */
+  toFiles(itemCount: number): Promise<Destination>;
+  /** The system's share sheet. */
+  share: Destination;
+}

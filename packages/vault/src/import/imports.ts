@@ -1,0 +1,98 @@
+import { AppError, limits } from "@photo-vault/core";
+
+import type { IncomingFile } from "../inbox/bundle.ts";
+import type { InboxEntry } from "../inbox/inbox.ts";
+import type { Library } from "../library/library.ts";
+import type { Arrival } from "./arrivals.ts";
+import type { Placement } from "./describe-item.ts";
+import { resumeBatches, startBatch } from "./gallery-batches.ts";
+import type { GalleryPick } from "./import-assets.ts";
+import { importEntry } from "./import-entry.ts";
+import { ImportQueue } from "./queue.ts";
+import type { ImportRow, Job } from "./queue.ts";
+
+function checkCount(count: number): void {
+  if (count > limits.importItems) throw new AppError("tooManyItems");
+}
+
+/** The one way into the vault. Each call resolves with its rows, or throws `cancelled` on a lock. */
+export class Imports extends ImportQueue {
+  readonly #library: Library;
+
+  constructor(library: Library) {
+    super(library);
+    this.#library = library;
+  }
+
+  /** Reads assets by the gallery's own ids, so that their originals can be removed afterwards. */
+  async fromGallery(picks: readonly GalleryPick[], placement: Placement): Promise<ImportRow[]> {
+    checkCount(picks.length);
+    return picks.length === 0 ? [] : this.add(await startBatch(this.#library, picks, placement));
+  }
+
+  /** Copies from a system picker. Safe to call after a lock: the files then come in at the next unlock. */
+  async fromFiles(files: readonly IncomingFile[], placement: Placement): Promise<ImportRow[]> {
+    checkCount(files.length);
+    const arrivals = await this.#library.slot.arrivals.add(files, placement);
+    return this.add(arrivals.map((arrival) => this.#arrivalJob(arrival, "copy")));
+  }
+
+  /** Something made in the app (a capture, scan or edit), as safely as `fromFiles`. Returns the item's id. */
+  async addMade(file: IncomingFile, placement: Placement): Promise<string> {
+    const arrivals = await this.#library.slot.arrivals.add([file], placement);
+    const [row] = await this.add(arrivals.map((arrival) => this.#arrivalJob(arrival, "made")));
+    // A failed row stays, with its file, so that it can be retried.
+    if (!row?.itemId) throw new AppError(row?.error ?? "unknown");
+    await this.dismiss(({ id }) => id === row.id);
+    return row.itemId;
+  }
+
+  /** Entries that waited for the user to choose an album, such as share-ins. */
+  fromInbox(entries: readonly InboxEntry[], placement: Placement): Promise<ImportRow[]> {
+    return this.add(entries.map((entry) => this.#entryJob(entry, placement)));
+  }
+
+  /** Takes up what a lock or a kill interrupted. Resolves once it is queued. */
+  async resume(): Promise<void> {
+    const { localKey, slot } = this.#library;
+    const arrivals = [...slot.arrivals.waiting];
+    const jobs = [
+      ...(await resumeBatches(this.#library)),
+      ...arrivals.map((each) => this.#arrivalJob(each, "copy")),
+    ];
+    for (const id of slot.arrivals.leftByEarlierLaunch) {
+      const entry = await slot.inbox.open<Placement>(localKey, id).catch(() => undefined);
+      if (entry) jobs.push(this.#entryJob(entry, entry.note));
+    }
+    // The only failure is another lock, after which this runs again.
+    this.add(jobs).catch(() => {});
+  }
+
+  #entryJob(entry: InboxEntry, placement: Placement): Job {
+    return {
+      row: { name: entry.files[0]?.name ?? "", source: "copy" },
+      run: () => importEntry(this.#library, entry, placement),
+    };
+  }
+
+  #arrivalJob(arrival: Arrival, source: "copy" | "made"): Job {
+    const { localKey, slot } = this.#library;
+    return {
+      row: { name: arrival.name, source },
+      run: async (options) => {
+        arrival.watcher = options;
+        const entry = await slot.inbox.open<Placement>(localKey, await arrival.seal());
+        const stored = await importEntry(this.#library, entry, entry.note);
+        slot.arrivals.waiting.delete(arrival);
+        return stored;
+      },
+      onCancel: () => arrival.cancel(),
+      onDismiss: async () => {
+        if (!slot.arrivals.waiting.delete(arrival)) return;
+        const entryId = await arrival.sealed?.catch(() => undefined);
+        if (entryId) await slot.inbox.remove(await slot.inbox.open(localKey, entryId));
+        await arrival.release();
+      },
+    };
+  }
+}

@@ -1,0 +1,151 @@
+import pLimit from "p-limit";
+import { createStore } from "zustand/vanilla";
+
+import { codeOf, stopIfAborted } from "@photo-vault/core";
+import type { ErrorCode } from "@photo-vault/core";
+
+import type { BundleOptions } from "../inbox/bundle.ts";
+import type { Statement } from "../ports/index.ts";
+import type { Session } from "../session.ts";
+import type { Stored } from "./store-item.ts";
+
+export interface ImportRow {
+  id: number;
+  name: string;
+  /** Only an import from the gallery has an original that can be removed. */
+  source: "gallery" | "copy" | "made";
+  state: "waiting" | "working" | "stored" | "duplicate" | "failed";
+  /** From 0 to 1. */
+  progress: number;
+  itemId?: string;
+  error?: ErrorCode;
+}
+
+export interface Job {
+  row: Pick<ImportRow, "name" | "source"> & Partial<Pick<ImportRow, "state" | "itemId" | "error">>;
+  run(options: BundleOptions): Promise<Stored>;
+  /** Records a failure, so that the job does not start again by itself after a lock. */
+  failure?(error: ErrorCode): Statement;
+  onCancel?(): void;
+  onDismiss?(): Promise<void>;
+}
+
+interface Entry {
+  job: Job;
+  row: ImportRow;
+}
+
+const SIDE_BY_SIDE = 4;
+const REDRAW_MS = 100;
+
+export const isFinished = (row: ImportRow): boolean =>
+  row.state !== "waiting" && row.state !== "working";
+
+/** Runs import jobs a few at a time, each succeeding or failing alone, and publishes their rows. */
+export class ImportQueue {
+  readonly state = createStore<{ rows: readonly ImportRow[] }>(() => ({ rows: [] }));
+  readonly #session: Session;
+  readonly #entries = new Map<number, Entry>();
+  readonly #running = new Set<Promise<unknown>>();
+  readonly #limit = pLimit(SIDE_BY_SIDE);
+  #stop = new AbortController();
+  #nextId = 0;
+  #cancelRedraw: (() => void) | undefined;
+
+  constructor(session: Session) {
+    this.#session = session;
+    session.signal.addEventListener("abort", () => {
+      this.#stop.abort();
+      this.#entries.clear();
+      this.#publish();
+    });
+  }
+
+  /** Resolves with the jobs' rows once all have ended. Throws `cancelled` if the vault locks first. */
+  async add(jobs: readonly Job[]): Promise<ImportRow[]> {
+    stopIfAborted(this.#session.signal);
+    const entries = jobs.map((job): Entry => ({
+      job,
+      row: { state: "waiting", ...job.row, id: this.#nextId++, progress: 0 },
+    }));
+    for (const entry of entries) this.#entries.set(entry.row.id, entry);
+    await this.#start(entries.filter(({ row }) => !isFinished(row)));
+    stopIfAborted(this.#session.signal);
+    return entries.map(({ row }) => row);
+  }
+
+  /** Stops all that is unfinished. What was stored stays. */
+  async cancel(): Promise<void> {
+    this.#stop.abort();
+    this.#stop = new AbortController();
+    for (const { job, row } of this.#entries.values()) if (!isFinished(row)) job.onCancel?.();
+    await this.idle();
+  }
+
+  retry(): Promise<void> {
+    const failed = [...this.#entries.values()].filter(({ row }) => row.state === "failed");
+    for (const entry of failed)
+      entry.row = { ...entry.row, state: "waiting", progress: 0, error: undefined };
+    return this.#start(failed);
+  }
+
+  async idle(): Promise<void> {
+    while (this.#running.size > 0) await Promise.all(this.#running);
+  }
+
+  /** Forgets the finished rows that `which` picks. */
+  async dismiss(which: (row: ImportRow) => boolean = () => true): Promise<void> {
+    const finished = [...this.#entries.values()].filter(({ row }) => isFinished(row) && which(row));
+    for (const { row } of finished) this.#entries.delete(row.id);
+    this.#publish();
+    for (const { job } of finished) await job.onDismiss?.();
+  }
+
+  async #start(entries: readonly Entry[]): Promise<void> {
+    const { signal } = this.#stop;
+    const run = this.#limit
+      .map(entries, (entry) => this.#run(entry, signal))
+      .then(() => this.#recordFailures(entries));
+    this.#running.add(run);
+    this.#publish();
+    await run;
+    this.#running.delete(run);
+    this.#publish();
+  }
+
+  async #run(entry: Entry, signal: AbortSignal): Promise<void> {
+    const update = (change: Partial<ImportRow>) => {
+      entry.row = { ...entry.row, ...change };
+      this.#cancelRedraw ??= this.#session.ports.clock.after(REDRAW_MS, () => this.#publish());
+    };
+    let [done, total] = [0, 0];
+    try {
+      stopIfAborted(signal);
+      stopIfAborted(this.#session.signal);
+      update({ state: "working" });
+      const stored = await entry.job.run({
+        signal,
+        onSize: (size) => (total += size),
+        onBytes: (count) => update({ progress: Math.min(1, (done += count) / Math.max(1, total)) }),
+      });
+      update({ ...stored, progress: 1 });
+    } catch (error) {
+      if (this.#session.signal.aborted) return;
+      update({ state: "failed", error: codeOf(error) });
+    }
+  }
+
+  async #recordFailures(entries: readonly Entry[]): Promise<void> {
+    const failures = entries.flatMap(({ job, row }) =>
+      row.error && job.failure ? [job.failure(row.error)] : [],
+    );
+    // If even this cannot be written, the jobs are merely tried again after the next unlock.
+    if (failures.length > 0) await this.#session.slot.db.commit(failures).catch(() => {});
+  }
+
+  #publish(): void {
+    this.#cancelRedraw?.();
+    this.#cancelRedraw = undefined;
+    this.state.setState({ rows: [...this.#entries.values()].map(({ row }) => row) });
+  }
+}

@@ -1,0 +1,90 @@
+import { AppError, fromBase64, readAll } from "@photo-vault/core";
+import type { ByteSource } from "@photo-vault/core";
+
+import type { SqlValue } from "../ports/index.ts";
+import type { Session } from "../session.ts";
+import type { StoredFile } from "../storage/sealed-files.ts";
+import { LIST, listOf } from "../storage/sql.ts";
+import type { Item, ItemChange, ItemRow, ItemType } from "./model.ts";
+import type { Records } from "./records.ts";
+
+/** Albums are always named, so that no filter can reach a protected one by accident. */
+export interface ItemQuery {
+  albumIds: readonly string[];
+  type?: ItemType;
+  favourite?: boolean;
+}
+
+const ROW = `id, album_id AS albumId, type, favourite, sort_time AS sortTime, deleted_at AS deletedAt,
+  sync_state AS syncState, sync_hold AS syncHold`;
+
+export class Items {
+  readonly #session: Session;
+  readonly #records: Records;
+
+  constructor(session: Session, records: Records) {
+    this.#session = session;
+    this.#records = records;
+  }
+
+  /** Newest first, undated last. Decrypts nothing. */
+  page(
+    query: ItemQuery,
+    limit: number,
+    after?: Pick<ItemRow, "id" | "sortTime">,
+  ): Promise<ItemRow[]> {
+    const [onlyAlbum, ...otherAlbums] = query.albumIds;
+    // One album is matched by equality so that its index also gives the order.
+    const conditions: [string, ...SqlValue[]][] = [
+      onlyAlbum && otherAlbums.length === 0
+        ? ["album_id = ?", onlyAlbum]
+        : [`+album_id IN ${LIST}`, listOf(query.albumIds)],
+    ];
+    if (query.type) conditions.push(["type = ?", query.type]);
+    if (query.favourite) conditions.push(["favourite = 1"]);
+    if (after) conditions.push(["(sort_time, id) < (?, ?)", after.sortTime, after.id]);
+    return this.rowsWhere(
+      `deleted_at IS NULL AND ${conditions.map(([sql]) => sql).join(" AND ")} ORDER BY sort_time DESC, id DESC LIMIT ?`,
+      [...conditions.flatMap(([, ...values]) => values), limit],
+    );
+  }
+
+  rows(ids: readonly string[]): Promise<ItemRow[]> {
+    return this.rowsWhere(`id IN ${LIST}`, [listOf(ids)]);
+  }
+
+  async rowsWhere(condition: string, values: SqlValue[]): Promise<ItemRow[]> {
+    const rows = await this.#session.slot.db.query<ItemRow>(
+      `SELECT ${ROW} FROM records WHERE kind = 'item' AND purging = 0 AND ${condition}`,
+      values,
+    );
+    return rows.map((row) => ({ ...row, favourite: Boolean(row.favourite) }));
+  }
+
+  async get(id: string): Promise<Item> {
+    const [item] = await this.#records.read<Item>([id]);
+    if (!item) throw new AppError("notFound");
+    return item;
+  }
+
+  /** Items with an expiry date, protected ones too. */
+  expiring(): Promise<Item[]> {
+    return this.#records.where("has_expiry = 1 AND deleted_at IS NULL");
+  }
+
+  /** One of the item's files, decrypted as it is read. Throws `notFound` if it is not on this device. */
+  open(item: Item, file: StoredFile): Promise<ByteSource> {
+    return this.#session.slot.files.open(
+      { id: file.id, key: fromBase64(item.key) },
+      this.#session.signal,
+    );
+  }
+
+  async preview(item: Item): Promise<Uint8Array | null> {
+    return item.preview && readAll(this.open(item, item.preview));
+  }
+
+  change(ids: readonly string[], change: ItemChange): Promise<void> {
+    return this.#records.change<Item>(ids, change);
+  }
+}

@@ -1,0 +1,25 @@
+import type { SecretKey } from "@photo-vault/core";
+
+import type { Statement } from "../ports/index.ts";
+import type { Slot } from "../storage/slot.ts";
+import { recordContext } from "./records.ts";
+
+/**
+ * The statements that put a closed vault under another key, to be committed as one transaction.
+ * Each record is read back under the new key first. The sealed files do not change.
+ */
+export async function rekeyVault(slot: Slot, from: SecretKey, to: SecretKey): Promise<Statement[]> {
+  const statements = [await slot.inbox.rewrap(from, to)];
+  for (const row of await slot.db.query<{ id: string; sealed: Uint8Array }>(
+    "SELECT id, sealed FROM records",
+  )) {
+    const context = recordContext(row.id);
+    const sealed = await to.seal(context, await from.open(context, row.sealed));
+    await to.open(context, sealed);
+    statements.push([
+      "UPDATE records SET sealed = ?, version = 0, edits = 1 WHERE id = ?",
+      [sealed, row.id],
+    ]);
+  }
+  return statements;
+}

@@ -1,0 +1,20 @@
+import type { Cloud } from "./cloud/cloud.ts";
+import { Imports } from "./import/imports.ts";
+import { openLibrary } from "./library/library.ts";
+import type { Library } from "./library/library.ts";
+import type { Session } from "./session.ts";
+
+/** All that an unlocked vault offers. It stops working when its signal aborts. */
+export interface OpenVault extends Library {
+  imports: Imports;
+  /** Only an account vault has one. */
+  cloud?: Cloud;
+}
+
+export async function openVault(session: Session): Promise<OpenVault> {
+  const library = await openLibrary(session);
+  const imports = new Imports(library);
+  // A full disk must not keep the vault shut. Both are tried again at the next unlock.
+  await Promise.allSettled([library.trash.purgeExpired(), imports.resume()]);
+  return { ...library, imports };
+}
