@@ -1,11 +1,13 @@
 import type { ExpoConfig } from "expo/config";
 
 const appId = process.env.VAULT_APP_ID ?? "app.photovault.mobile";
+const ink = "#141414";
 
 const usage = {
   camera:
     "The camera takes photos and scans for your vault, reads contact codes and, if you turn that on, photographs whoever enters wrong PINs.",
   faceId: "Face ID unlocks your vault.",
+  localNetwork: "Your backup server may be on your own network.",
   microphone: "The microphone records voice messages and the sound of your videos.",
   motion: "Motion locks your vault when you shake the phone or place it face down.",
   photos: "Your photos are read to import them, and removed from the gallery only when you ask.",
@@ -19,13 +21,16 @@ const config: ExpoConfig = {
   version: "0.1.0",
   platforms: ["ios", "android", "web"],
   orientation: "portrait",
-  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    userInterfaceStyle: "automatic",
+    infoPlist: { NSLocalNetworkUsageDescription: usage.localNetwork },
   },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: "./assets/icon-mark.png", backgroundColor: ink },
     allowBackup: false,
     // Without it Android 12 and later sample five times a second, too slowly to see a shake.
     permissions: ["android.permission.HIGH_SAMPLING_RATE_SENSORS"],
@@ -35,8 +40,12 @@ const config: ExpoConfig = {
       "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
-  web: { bundler: "metro", output: "single" },
+  web: { bundler: "metro", output: "single", favicon: "./assets/icon.png" },
   plugins: [
+    "./plugins/with-android-privacy",
+    ["expo-notifications", { enableRemoteNotifications: false }],
+    // Blank, so that a disguised icon does not open on the real one.
+    ["expo-splash-screen", { backgroundColor: "#FDFDFC", dark: { backgroundColor: "#0E0E0E" } }],
     ["expo-audio", { microphonePermission: usage.microphone, enableBackgroundPlayback: false }],
     [
       "expo-camera",

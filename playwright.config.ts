@@ -1,0 +1,12 @@
+import { defineConfig } from "@playwright/test";
+
+// The waits are generous, so that a busy machine fails no test.
+export default defineConfig({
+  testDir: "tests/e2e",
+  testMatch: "*.spec.ts",
+  timeout: 300_000,
+  expect: { timeout: 60_000 },
+  workers: process.env.CI ? 2 : 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+});
