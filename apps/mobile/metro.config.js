@@ -2,14 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.assetExts.push("wasm");
-
-// SQLite's browser build names its own workers without the "./" that Metro needs.
-config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    context,
-    /^sqlite3-[\w-]+\.m?js$/.test(name) ? `./${name}` : name,
-    platform,
-  );
+// A module runs when one of its exports is first used, so a screen costs nothing until it is shown.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -1,10 +1,5 @@
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { KitRoot } from "../kit";
 
 export function App() {
-  return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider />
-    </GestureHandlerRootView>
-  );
+  return <KitRoot>{null}</KitRoot>;
 }

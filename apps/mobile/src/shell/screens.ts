@@ -1,16 +1,19 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
+import { SettingsScreen } from "../features/settings/SettingsScreen";
 import type { Routes, ScreenProps, TabRoutes } from "../navigation/routes";
 
 export type StackRoute = Exclude<keyof Routes, "Tabs">;
 
 interface StackScreen<Name extends StackRoute> {
-  /** `require` runs a screen's code only when it is first shown, which keeps the launch short. */
+  /** A function, so that Metro's inline requires run the screen's code only when it is shown. */
   load: () => ComponentType<ScreenProps<Name>>;
   options?: NativeStackNavigationOptions;
 }
 
 export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {};
 
-export const tabScreens: { [Name in keyof TabRoutes]?: () => ComponentType } = {};
+export const tabScreens: { [Name in keyof TabRoutes]?: () => ComponentType } = {
+  Settings: () => SettingsScreen,
+};

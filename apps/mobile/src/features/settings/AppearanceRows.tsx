@@ -1,0 +1,59 @@
+import Languages from "lucide-react-native/icons/languages";
+import Palette from "lucide-react-native/icons/palette";
+
+import { themeNames } from "@photo-vault/design";
+
+import {
+  chooseOption,
+  languageNames,
+  LinkRow,
+  setLanguage,
+  setTheme,
+  useLanguage,
+  useThemeName,
+  useTranslation,
+} from "../../kit";
+import type { Language } from "../../kit";
+
+export function ThemeRow() {
+  const { t } = useTranslation("settings");
+  const selected = useThemeName();
+
+  async function choose() {
+    const options = themeNames.map((value) => ({ value, label: t(`themes.${value}`) }));
+    const chosen = await chooseOption({ title: t("theme"), options, selected });
+    if (chosen) setTheme(chosen);
+  }
+
+  return (
+    <LinkRow
+      icon={Palette}
+      label={t("theme")}
+      value={t(`themes.${selected}`)}
+      testID="setting-theme"
+      onPress={() => void choose()}
+    />
+  );
+}
+
+export function LanguageRow() {
+  const { t } = useTranslation("settings");
+  const selected = useLanguage();
+
+  async function choose() {
+    const languages = Object.keys(languageNames) as Language[];
+    const options = languages.map((value) => ({ value, label: languageNames[value] }));
+    const chosen = await chooseOption({ title: t("language"), options, selected });
+    if (chosen) setLanguage(chosen);
+  }
+
+  return (
+    <LinkRow
+      icon={Languages}
+      label={t("language")}
+      value={languageNames[selected]}
+      testID="setting-language"
+      onPress={() => void choose()}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect, useState } from "react";
+
+import { startEngine } from "../session/engine";
+import { Gate } from "./Gate";
+import { Failure, Recovery } from "./Recovery";
+
+/** Starts the engine, and shows the app once it runs. */
+export function Launch() {
+  const [stage, setStage] = useState<"starting" | "started" | { error: unknown }>("starting");
+
+  useEffect(() => {
+    if (stage !== "starting") return;
+    startEngine().then(
+      () => setStage("started"),
+      (error: unknown) => setStage({ error }),
+    );
+  }, [stage]);
+
+  if (stage === "starting") return null;
+  if (stage !== "started") {
+    return <Failure error={stage.error} onRetry={() => setStage("starting")} />;
+  }
+  return (
+    <Recovery>
+      <Gate />
+    </Recovery>
+  );
+}

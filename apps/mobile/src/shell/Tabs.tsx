@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import FileText from "lucide-react-native/icons/file-text";
+import Images from "lucide-react-native/icons/images";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Settings from "lucide-react-native/icons/settings";
+
+import { TabBar, useTranslation } from "../kit";
+import type { TabRoutes } from "../navigation/routes";
+import { useSession } from "../session/engine";
+import { tabScreens } from "./screens";
+
+type TabName = keyof TabRoutes;
+
+const icons = { Vault: Images, Documents: FileText, Chats: MessageCircle, Settings };
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function InsetTabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation("shell");
+  const tabs = state.routes.map(({ name }, index) => ({
+    label: t(`tabs.${name as TabName}`),
+    icon: icons[name as TabName],
+    selected: index === state.index,
+    testID: `tab-${name.toLowerCase()}`,
+    onPress: () => navigation.navigate(name),
+  }));
+  return <TabBar tabs={tabs} />;
+}
+
+export function Tabs() {
+  const hasChats = useSession().kind === "account";
+  const names = (Object.keys(icons) as TabName[]).filter((name) => hasChats || name !== "Chats");
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <InsetTabBar {...props} />}
+    >
+      {names.map((name) => {
+        const load = tabScreens[name];
+        return load && <Tab.Screen key={name} name={name} getComponent={load} />;
+      })}
+    </Tab.Navigator>
+  );
+}
