@@ -15,3 +15,6 @@ export type { ItemQuery } from "./library/items.ts";
 export type { Library } from "./library/library.ts";
 export { openVault, type OpenVault } from "./open-vault.ts";
 export { openSlot, type Slot } from "./storage/slot.ts";
+export type { KeptGroup } from "./removal/ledger.ts";
+export type { KeepReason } from "./removal/reasons.ts";
+export type { RemovalState } from "./removal/removal.ts";

@@ -2,11 +2,13 @@ import type { Cloud } from "./cloud/cloud.ts";
 import { Imports } from "./import/imports.ts";
 import { openLibrary } from "./library/library.ts";
 import type { Library } from "./library/library.ts";
+import { Removal } from "./removal/removal.ts";
 import type { Session } from "./session.ts";
 
 /** All that an unlocked vault offers. It stops working when its signal aborts. */
 export interface OpenVault extends Library {
   imports: Imports;
+  removal: Removal;
   /** Only an account vault has one. */
   cloud?: Cloud;
 }
@@ -16,5 +18,7 @@ export async function openVault(session: Session): Promise<OpenVault> {
   const imports = new Imports(library);
   // A full disk must not keep the vault shut. Both are tried again at the next unlock.
   await Promise.allSettled([library.trash.purgeExpired(), imports.resume()]);
-  return { ...library, imports };
+  const removal = new Removal(library, undefined);
+  void removal.resume();
+  return { ...library, imports, removal };
 }

@@ -1,0 +1,17 @@
+/** Why an original is still in the gallery. */
+export type KeepReason =
+  | "notAsked"
+  | "waitingForBackup"
+  | "overQuota"
+  | "videoNeedsPlan"
+  | "serverCopyBad"
+  | "changed"
+  | "incomplete"
+  | "damaged"
+  | "notDurable"
+  | "inTrash"
+  | "notInVault"
+  | "noPermission"
+  | "unreadable"
+  | "declined"
+  | "refused";
