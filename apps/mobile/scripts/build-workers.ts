@@ -1,0 +1,33 @@
+// Metro cannot build a service worker or resolve files from inside a worker, so the browser's
+// workers are bundled here, into the folder that Expo copies to the root of the web build.
+import { copyFile, glob, rm } from "node:fs/promises";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+import { build } from "rolldown";
+
+const sources = path.join(import.meta.dirname, "../src/device/workers");
+const root = process.argv[2] ?? path.join(import.meta.dirname, "../public");
+const folder = path.join(root, "workers");
+const shared = { platform: "browser", external: ["fs", "path", /^node:/u] } satisfies object;
+
+await rm(folder, { recursive: true, force: true });
+for await (const file of glob("*.worker.ts", { cwd: sources })) {
+  await build({
+    ...shared,
+    input: { [path.basename(file, ".worker.ts")]: path.join(sources, file) },
+    output: { dir: folder, format: "esm", minify: true },
+  });
+}
+// A service worker controls only pages at or below its own folder.
+await build({
+  ...shared,
+  input: path.join(sources, "stream-service.ts"),
+  output: { file: path.join(root, "stream-worker.js"), format: "iife", minify: true },
+});
+for (const wasm of [
+  "@sqlite.org/sqlite-wasm/sqlite3.wasm",
+  "libheif-js/libheif-wasm/libheif.wasm",
+]) {
+  await copyFile(fileURLToPath(import.meta.resolve(wasm)), path.join(folder, path.basename(wasm)));
+}
