@@ -18,3 +18,4 @@ export { openSlot, type Slot } from "./storage/slot.ts";
 export type { KeptGroup } from "./removal/ledger.ts";
 export type { KeepReason } from "./removal/reasons.ts";
 export type { RemovalState } from "./removal/removal.ts";
+export { mimeOf } from "./import/inspect-type.ts";
