@@ -24,6 +24,7 @@ export const errorCodes = [
   "noPermission",
   "notFound",
   "offline",
+  "otherTab",
   "overQuota",
   "rateLimited",
   "shortPassword",

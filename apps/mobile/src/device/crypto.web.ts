@@ -1,6 +1,7 @@
+import { transfer } from "comlink";
+
 import { AppError } from "@photo-vault/core";
 import type { CryptoPort, Hasher } from "@photo-vault/core";
-import { transfer } from "comlink";
 
 import { copyForWorker, WorkerLink } from "./browser/worker";
 import type { HashWorker } from "./workers/hash.worker";

@@ -1,5 +1,6 @@
-import type { Files } from "@photo-vault/vault";
 import pLimit from "p-limit";
+
+import type { Files } from "@photo-vault/vault";
 
 import { blobSource } from "./browser/blob-source";
 import { rethrow } from "./browser/faults";

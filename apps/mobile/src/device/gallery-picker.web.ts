@@ -1,7 +1,8 @@
+import pLimit from "p-limit";
+
 import { codeOf } from "@photo-vault/core";
 import { mimeOf } from "@photo-vault/vault";
 import type { GalleryAccess } from "@photo-vault/vault";
-import pLimit from "p-limit";
 
 import { blobSource } from "./browser/blob-source";
 import { nullIfMissing, rethrow } from "./browser/faults";

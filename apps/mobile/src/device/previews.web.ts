@@ -1,6 +1,7 @@
-import type { Previews } from "@photo-vault/vault";
 import { proxy } from "comlink";
 import pLimit from "p-limit";
+
+import type { Previews } from "@photo-vault/vault";
 
 import { copyForWorker, WorkerLink } from "./browser/worker";
 import type { PreviewsWorker } from "./workers/previews.worker";

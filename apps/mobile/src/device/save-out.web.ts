@@ -115,7 +115,9 @@ export const saveOut: SaveOut = {
   toGallery: hasFolders ? toGallery : null,
   async toFiles(itemCount) {
     if (itemCount === 1 || !hasFolders) return toDownloads;
-    return toFolder(await showDirectoryPicker({ ...WRITABLE, startIn: "downloads" }).catch(rethrow));
+    return toFolder(
+      await showDirectoryPicker({ ...WRITABLE, startIn: "downloads" }).catch(rethrow),
+    );
   },
   share,
 };

@@ -1,5 +1,6 @@
-import { AppError, deriveKey, fromText, randomId, toHex } from "@photo-vault/core";
 import { createStore, get, set } from "idb-keyval";
+
+import { AppError, deriveKey, fromText, randomId, toHex } from "@photo-vault/core";
 
 import { crypto } from "../crypto.web";
 

@@ -1,6 +1,7 @@
-import { AppError } from "@photo-vault/core";
 import { transfer, wrap } from "comlink";
 import type { Remote } from "comlink";
+
+import { AppError } from "@photo-vault/core";
 
 /** One of the workers in ../workers. It starts on first use, and again after a failure. */
 export class WorkerLink<Api> {

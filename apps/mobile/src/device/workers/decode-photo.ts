@@ -1,5 +1,6 @@
-import { limits } from "@photo-vault/core";
 import { imageMeta } from "image-meta";
+
+import { limits } from "@photo-vault/core";
 
 type Bytes = Uint8Array<ArrayBuffer>;
 export type Picture = ImageBitmap | VideoFrame | OffscreenCanvas | HTMLCanvasElement;

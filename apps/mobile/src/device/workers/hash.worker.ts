@@ -1,6 +1,7 @@
-import type { Argon2Cost } from "@photo-vault/core";
 import { expose } from "comlink";
 import { argon2id, createSHA256 } from "hash-wasm";
+
+import type { Argon2Cost } from "@photo-vault/core";
 
 let streaming: ReturnType<typeof createSHA256> | undefined;
 

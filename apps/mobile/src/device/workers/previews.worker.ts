@@ -1,6 +1,7 @@
-import type { Rendering } from "@photo-vault/vault";
 import { expose, releaseProxy, transfer } from "comlink";
 import type { Remote } from "comlink";
+
+import type { Rendering } from "@photo-vault/vault";
 
 import { decodePhoto } from "./decode-photo";
 import type { Picture } from "./decode-photo";

@@ -1,8 +1,9 @@
-import type { SqlValue, Statement } from "@photo-vault/vault";
 import loadSqlite from "@sqlite.org/sqlite-wasm";
 import type { Database, PreparedStatement } from "@sqlite.org/sqlite-wasm";
 import { expose } from "comlink";
 import pLimit from "p-limit";
+
+import type { SqlValue, Statement } from "@photo-vault/vault";
 
 /** Long enough for the page before a reload to let go. */
 const TAKEOVER_MS = 4000;

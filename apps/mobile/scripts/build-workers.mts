@@ -5,11 +5,17 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { build } from "rolldown";
+import type { BuildOptions } from "rolldown";
 
 const sources = path.join(import.meta.dirname, "../src/device/workers");
 const root = process.argv[2] ?? path.join(import.meta.dirname, "../public");
 const folder = path.join(root, "workers");
-const shared = { platform: "browser", external: ["fs", "path", /^node:/u] } satisfies object;
+const shared: BuildOptions = {
+  platform: "browser",
+  external: ["fs", "path", /^node:/u],
+  // Or one constant from the core package would bring all of its schemas along.
+  treeshake: { moduleSideEffects: false },
+};
 
 await rm(folder, { recursive: true, force: true });
 for await (const file of glob("*.worker.ts", { cwd: sources })) {
