@@ -1,0 +1,11 @@
+export * from "./fixtures/folders.ts";
+export * from "./fixtures/media.ts";
+export * from "./node/bytes.ts";
+export * from "./node/crypto.ts";
+export { diskDatabases } from "./node/databases.ts";
+export * from "./node/files.ts";
+export * from "./node/ports.ts";
+export * from "./phone/clock.ts";
+export type * from "./phone/gallery.ts";
+export * from "./phone/network.ts";
+export * from "./phone/phone.ts";
