@@ -1,10 +1,41 @@
+import { presets, reactNative } from "vitest-native";
 import { defineConfig } from "vitest/config";
 
 // Generous, so that a busy machine fails no test.
 const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
 
+/** Screens on React Native's own code. Navigation is real; what needs a native runtime is doubled. */
+const screensOn = (platform: "ios" | "android") => ({
+  root: "apps/mobile",
+  plugins: [
+    reactNative({
+      engine: "native",
+      platform,
+      presets: [
+        presets.asyncStorage(),
+        presets.bottomSheet(),
+        presets.expo(),
+        presets.flashList(),
+        presets.gestureHandler(),
+        presets.reanimated(),
+        presets.safeAreaContext(),
+        presets.svg(),
+        presets.worklets(),
+      ],
+    }),
+  ],
+  test: {
+    ...patience,
+    name: platform,
+    include: ["src/**/*.test.tsx"],
+    setupFiles: ["src/testing/native-doubles.tsx"],
+  },
+});
+
 export default defineConfig({
   test: {
+    // vitest-native touches each of React Native's exports, which sets off these notices.
+    onConsoleLog: (log) => !/resolves to two different files|^DrawerLayoutAndroid is/.test(log),
     expect: { requireAssertions: true },
     projects: [
       { test: { ...patience, name: "packages", include: ["packages/*/src/**/*.test.ts"] } },
@@ -17,6 +48,8 @@ export default defineConfig({
           include: ["apps/mobile/{src,modules,plugins}/**/*.test.ts"],
         },
       },
+      screensOn("ios"),
+      screensOn("android"),
     ],
   },
 });

@@ -1,0 +1,5 @@
+import { vi } from "vitest";
+
+vi.mock("expo-localization", () => ({
+  getLocales: () => [{ languageCode: "en", languageTag: "en-GB" }],
+}));
