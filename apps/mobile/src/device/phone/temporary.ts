@@ -1,0 +1,110 @@
+import { chunksOf, withOpen } from "@photo-vault/core";
+import type { ByteSource } from "@photo-vault/core";
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
+
+import { vaultDevice } from "../../../modules/vault-device";
+import { createFile } from "./file-streams";
+import { deleteEntry, isWithin, pathOf } from "./folders";
+
+const SCRATCH = "Scratch";
+
+/** Cache folders that hold only copies of something stored elsewhere. */
+const COPY_FOLDERS = [
+  SCRATCH,
+  "ImagePicker",
+  "DocumentPicker",
+  "ImageManipulator",
+  "VideoThumbnails",
+  "Print",
+  "expo-sharing-tmp",
+  "image_manager_disk_cache",
+  "com.hackemist.SDImageCache",
+];
+
+/** Cache folders where a file may be the only copy, until it is sealed. */
+const CAPTURE_FOLDERS = ["Camera", "DocumentScanner", "ExpoAudio", "Audio"];
+
+const holds = new Set<{ path: string }>();
+
+export const cacheFolder = (name: string) => new Directory(Paths.cache, name);
+
+function systemTemporary(): Directory[] {
+  return Platform.OS === "ios" && vaultDevice ? [new Directory(vaultDevice.temporaryFolder())] : [];
+}
+
+/** expo-share-intent writes straight into the App Group on iOS, and into the cache on Android. */
+function shareFolders(): Directory[] {
+  return Platform.OS === "ios" ? Object.values(Paths.appleSharedContainers) : [Paths.cache];
+}
+
+const entriesOf = (folder: Directory) => (folder.exists ? folder.list() : []);
+
+const isHeld = (uri: string) => [...holds].some(({ path }) => isWithin(pathOf(uri), path));
+
+/** Keeps a file or folder from sweeps and from `unsealedFiles`. Returns what ends the hold. */
+export function hold(uri: string): () => void {
+  const entry = { path: pathOf(uri) };
+  holds.add(entry);
+  return () => void holds.delete(entry);
+}
+
+/** Deletes a temporary file that has served. One outside the app's temporary folders is the user's own, and stays. */
+export function discard(uri: string): void {
+  const path = pathOf(uri);
+  const ours = [Paths.cache, ...systemTemporary(), ...shareFolders()].map((of) => pathOf(of.uri));
+  if (!ours.some((folder) => path !== folder && isWithin(path, folder))) return;
+  try {
+    deleteEntry(`file://${path.split("/").map(encodeURIComponent).join("/")}`);
+  } catch {
+    // The work that it served is done, and the next sweep tries again.
+  }
+}
+
+/** Holds a file while it is needed. Returns what ends the hold and deletes it. */
+export function borrow(uri: string): () => void {
+  const release = hold(uri);
+  return () => {
+    release();
+    discard(uri);
+  };
+}
+
+/** A new empty folder that the next sweep deletes, unless it is held. */
+export function scratchFolder(): Directory {
+  const folder = new Directory(cacheFolder(SCRATCH), randomUUID());
+  folder.create({ intermediates: true });
+  return folder;
+}
+
+/** Writes plaintext for a library that reads only files. */
+export async function copyInto(folder: Directory, name: string, source: ByteSource): Promise<File> {
+  const file = new File(folder, name);
+  await withOpen(createFile(file), async (sink) => {
+    for await (const chunk of chunksOf(source)) await sink.write(chunk);
+  });
+  return file;
+}
+
+function sweep(folder: Directory): void {
+  for (const entry of entriesOf(folder)) {
+    if (isHeld(entry.uri)) continue;
+    const holdsInside = [...holds].some(({ path }) => isWithin(path, pathOf(entry.uri)));
+    if (holdsInside && entry instanceof Directory) sweep(entry);
+    else discard(entry.uri);
+  }
+}
+
+/** Deletes every copy that is not held. Captures and share-ins go only by `discard`, once sealed. */
+export function sweepCopies(): void {
+  for (const folder of [...COPY_FOLDERS.map(cacheFolder), ...systemTemporary()]) sweep(folder);
+}
+
+/** Captures, recordings and share-ins that nothing holds: what a kill left before it was sealed. */
+export function unsealedFiles(): File[] {
+  return [...CAPTURE_FOLDERS.map(cacheFolder), ...shareFolders()]
+    .flatMap(entriesOf)
+    .filter((entry) => entry instanceof File)
+    .filter(({ name, uri }) => !/^(\.|ExponentAsset-)/.test(name) && !isHeld(uri));
+}

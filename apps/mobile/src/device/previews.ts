@@ -1,0 +1,52 @@
+import { codeOf } from "@photo-vault/core";
+import type { Previews, Rendering } from "@photo-vault/vault";
+import { File } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { getThumbnailAsync } from "expo-video-thumbnails";
+
+import { neutralName } from "./phone/file-names";
+import { toAppError } from "./phone/native-errors";
+import { copyInto, discard, scratchFolder } from "./phone/temporary";
+
+const JPEG_QUALITY = 0.8;
+
+/** The library decodes within the bounds, turns the picture upright and writes no metadata. */
+async function renderPicture(uri: string, maxEdge: number): Promise<Rendering> {
+  const context = ImageManipulator.manipulate(uri, { maxWidth: maxEdge, maxHeight: maxEdge });
+  try {
+    const image = await context.renderAsync();
+    const saved = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => image.release());
+    const jpeg = await new File(saved.uri).bytes().finally(() => discard(saved.uri));
+    return { jpeg, width: saved.width, height: saved.height };
+  } finally {
+    context.release();
+  }
+}
+
+async function renderFile(uri: string, mime: string, maxEdge: number): Promise<Rendering | null> {
+  try {
+    if (!mime.startsWith("video/")) return await renderPicture(uri, maxEdge);
+    const frame = await getThumbnailAsync(uri, { time: 0 });
+    return await renderPicture(frame.uri, maxEdge).finally(() => discard(frame.uri));
+  } catch (cause) {
+    const error = toAppError(cause, "unsupportedType");
+    if (codeOf(error) === "diskFull") throw error;
+    return null;
+  }
+}
+
+export const previews: Previews = {
+  async render(source, mime, maxEdge) {
+    if (!/^(image|video)\//.test(mime)) return null;
+    if (source.uri) return renderFile(source.uri, mime, maxEdge);
+    const folder = scratchFolder();
+    try {
+      const copy = await copyInto(folder, neutralName(mime), source);
+      return await renderFile(copy.uri, mime, maxEdge);
+    } finally {
+      discard(folder.uri);
+    }
+  },
+};
