@@ -1,9 +1,10 @@
-import { AppError, concatBytes, KEY_BYTES, TAG_BYTES } from "@photo-vault/core";
-import type { CryptoPort } from "@photo-vault/core";
 import { getRandomValues } from "expo-crypto";
 import { AppState } from "react-native";
 import { argon2, createCipheriv, createDecipheriv, createHash } from "react-native-quick-crypto";
 import type { Buffer } from "react-native-quick-crypto";
+
+import { AppError, concatBytes, KEY_BYTES, TAG_BYTES } from "@photo-vault/core";
+import type { CryptoPort } from "@photo-vault/core";
 
 const CIPHER = "aes-256-gcm";
 const BUSY_MS = 8;

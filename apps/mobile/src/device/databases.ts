@@ -1,7 +1,8 @@
 import { open } from "@op-engineering/op-sqlite";
 import type { SQLBatchTuple } from "@op-engineering/op-sqlite";
-import type { Database, Databases, SqlValue, Statement } from "@photo-vault/vault";
 import { Directory, File } from "expo-file-system";
+
+import type { Database, Databases, SqlValue, Statement } from "@photo-vault/vault";
 
 import { dataFolder, deleteEntry, pathOf } from "./phone/folders";
 import { takingTurns } from "./phone/in-turn";

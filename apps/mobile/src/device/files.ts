@@ -1,6 +1,7 @@
+import { Directory, File, Paths } from "expo-file-system";
+
 import { AppError } from "@photo-vault/core";
 import type { Files } from "@photo-vault/vault";
-import { Directory, File, Paths } from "expo-file-system";
 
 import { vaultDevice } from "../../modules/vault-device";
 import { createFile, openFile } from "./phone/file-streams";

@@ -1,7 +1,8 @@
-import { AppError, codeOf } from "@photo-vault/core";
-import type { Gallery } from "@photo-vault/vault";
 import { Asset } from "expo-media-library";
 import { Platform } from "react-native";
+
+import { AppError, codeOf } from "@photo-vault/core";
+import type { Gallery } from "@photo-vault/vault";
 
 import { androidGallery } from "./phone/android-gallery";
 import { galleryAccess } from "./phone/gallery-access";
@@ -12,7 +13,8 @@ const reader = Platform.OS === "ios" ? iosGallery : androidGallery;
 
 /** Short of full access, the system answers alike for an asset that is gone and one that is hidden from us. */
 async function requireFullAccess(): Promise<void> {
-  if ((await translated("unreadable", galleryAccess)) !== "full") throw new AppError("noPermission");
+  if ((await translated("unreadable", galleryAccess)) !== "full")
+    throw new AppError("noPermission");
 }
 
 export const gallery: Gallery = {

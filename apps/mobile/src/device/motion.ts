@@ -1,6 +1,7 @@
-import type { Motion, MotionSample } from "@photo-vault/vault";
 import { Accelerometer, DeviceMotion } from "expo-sensors";
 import { Platform } from "react-native";
+
+import type { Motion, MotionSample } from "@photo-vault/vault";
 
 const INTERVAL_MS = 20;
 const SILENCE_MS = 400;

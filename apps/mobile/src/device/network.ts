@@ -1,6 +1,7 @@
+import { addNetworkStateListener } from "expo-network";
+
 import { AppError } from "@photo-vault/core";
 import type { Network } from "@photo-vault/vault";
-import { addNetworkStateListener } from "expo-network";
 
 export const network: Network = {
   async send({ method, url, headers, body, signal }) {

@@ -1,7 +1,8 @@
 import "./phone/globals";
-import type { Ports } from "@photo-vault/vault";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
+
+import type { Ports } from "@photo-vault/vault";
 
 import { vaultDevice } from "../../modules/vault-device";
 import { clock } from "./clock";

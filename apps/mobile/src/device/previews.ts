@@ -1,8 +1,9 @@
-import { codeOf } from "@photo-vault/core";
-import type { Previews, Rendering } from "@photo-vault/vault";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { getThumbnailAsync } from "expo-video-thumbnails";
+
+import { codeOf } from "@photo-vault/core";
+import type { Previews, Rendering } from "@photo-vault/vault";
 
 import { neutralName } from "./phone/file-names";
 import { toAppError } from "./phone/native-errors";

@@ -1,4 +1,3 @@
-import type { Secrets } from "@photo-vault/vault";
 import { getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication";
 import {
   deleteItemAsync,
@@ -6,6 +5,8 @@ import {
   setItemAsync,
   WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from "expo-secure-store";
+
+import type { Secrets } from "@photo-vault/vault";
 
 import { translated } from "./phone/native-errors";
 

@@ -1,5 +1,6 @@
-import type { KeyValue } from "@photo-vault/vault";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { KeyValue } from "@photo-vault/vault";
 
 export const settings: KeyValue = {
   get: (key) => AsyncStorage.getItem(key),

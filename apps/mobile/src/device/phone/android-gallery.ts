@@ -1,7 +1,8 @@
-import { AppError } from "@photo-vault/core";
-import type { Gallery } from "@photo-vault/vault";
 import { Asset } from "expo-media-library";
 import { PermissionsAndroid, Platform } from "react-native";
+
+import { AppError } from "@photo-vault/core";
+import type { Gallery } from "@photo-vault/vault";
 
 import { openFile } from "./file-streams";
 

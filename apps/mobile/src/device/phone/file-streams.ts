@@ -1,6 +1,7 @@
+import { File, FileMode, Paths } from "expo-file-system";
+
 import { AppError } from "@photo-vault/core";
 import type { ByteSink, ByteSource } from "@photo-vault/core";
-import { File, FileMode, Paths } from "expo-file-system";
 
 import { takingTurns } from "./in-turn";
 import { toAppError, translated } from "./native-errors";

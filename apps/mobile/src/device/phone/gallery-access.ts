@@ -1,6 +1,7 @@
-import type { GalleryAccess } from "@photo-vault/vault";
 import { getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
 import type { GranularPermission, PermissionResponse } from "expo-media-library";
+
+import type { GalleryAccess } from "@photo-vault/vault";
 
 const KINDS: GranularPermission[] = ["photo", "video"];
 

@@ -1,8 +1,9 @@
+import { File } from "expo-file-system";
+import { Asset, AssetUriVersion, MediaSubtype } from "expo-media-library";
+
 import { AppError } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
 import type { Gallery, GalleryAsset, GalleryResource, PartRole } from "@photo-vault/vault";
-import { File } from "expo-file-system";
-import { Asset, AssetUriVersion, MediaSubtype } from "expo-media-library";
 
 import { vaultDevice } from "../../../modules/vault-device";
 import type { PhotoKitAsset } from "../../../modules/vault-device";

@@ -1,8 +1,9 @@
-import { chunksOf, withOpen } from "@photo-vault/core";
-import type { ByteSource } from "@photo-vault/core";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
+
+import { chunksOf, withOpen } from "@photo-vault/core";
+import type { ByteSource } from "@photo-vault/core";
 
 import { vaultDevice } from "../../../modules/vault-device";
 import { createFile } from "./file-streams";
