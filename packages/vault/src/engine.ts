@@ -115,6 +115,7 @@ export async function createEngine(ports: Ports, options: EngineOptions) {
     link,
     lock,
     wipe,
+    hasOpened: () => door.hasOpened,
     ...enrolment,
     ...presence,
     ...createUnlocking(context, door),

@@ -19,3 +19,6 @@ export type { KeptGroup } from "./removal/ledger.ts";
 export type { KeepReason } from "./removal/reasons.ts";
 export type { RemovalState } from "./removal/removal.ts";
 export { mimeOf } from "./import/inspect-type.ts";
+export { isPin, pinLength } from "./access/pin.ts";
+export * from "./engine.ts";
+export type { EngineState } from "./access/state.ts";

@@ -8,6 +8,7 @@ export * from "./i18n";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./KitRoot";
+export * from "./PinPad";
 export * from "./ProgressBar";
 export * from "./Rows";
 export * from "./Screen";

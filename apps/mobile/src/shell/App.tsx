@@ -1,5 +1,6 @@
 import { KitRoot } from "../kit";
+import { Launch } from "./Launch";
 
 export function App() {
-  return <KitRoot>{null}</KitRoot>;
+  return <KitRoot><Launch /></KitRoot>;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import { PrivacyCover } from "../features/lock/PrivacyCover";
 import { startEngine } from "../session/engine";
 import { Gate } from "./Gate";
 import { Failure, Recovery } from "./Recovery";
@@ -21,8 +22,6 @@ export function Launch() {
     return <Failure error={stage.error} onRetry={() => setStage("starting")} />;
   }
   return (
-    <Recovery>
-      <Gate />
-    </Recovery>
+<><Recovery><Gate /></Recovery><PrivacyCover /></>
   );
 }

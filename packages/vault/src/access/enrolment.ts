@@ -64,13 +64,14 @@ export function createEnrolment(context: AccessContext, door: Door, pinCost: Arg
     await slots.open(keyring.ring.slots.main);
     await slots.open(keyring.ring.slots.spare);
     await tries.reset();
-    if (decoyPin !== undefined) await keyring.setDecoyPin(deviceKey, decoyPin);
     if (biometricPrompt !== undefined) await keyring.enrolBiometrics(deviceKey, biometricPrompt);
+    if (decoyPin !== undefined) await keyring.setDecoyPin(deviceKey, decoyPin);
     await door.openReal(deviceKey, signal);
   }
 
   return {
     enterWith,
+    isDemoSetup: () => newcomer?.profile === null,
     startDemo(): void {
       expectPhase("welcome");
       askForPin({ key: keyring.randomKey(), profile: null, opensItems: false });

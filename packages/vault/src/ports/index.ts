@@ -4,7 +4,7 @@ import type { Clock } from "./clock.ts";
 import type { Databases } from "./database.ts";
 import type { Files } from "./files.ts";
 import type { Gallery } from "./gallery.ts";
-import type { KeyValue, Secrets } from "./key-value.ts";
+import type { Secrets, Settings } from "./key-value.ts";
 import type { Motion } from "./motion.ts";
 import type { Network } from "./network.ts";
 import type { Previews } from "./previews.ts";
@@ -30,5 +30,5 @@ export interface Ports {
   network: Network;
   previews: Previews;
   secrets: Secrets;
-  settings: KeyValue;
+  settings: Settings;
 }

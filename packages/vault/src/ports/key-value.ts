@@ -5,6 +5,11 @@ export interface KeyValue {
   remove(key: string): Promise<void>;
 }
 
+export interface Settings extends KeyValue {
+  /** Removes every value, for a wipe. */
+  clear(): Promise<void>;
+}
+
 /** Values under 2 KB that never leave this device. Keys match /^[\w.-]+$/. Entries can outlive an uninstall. */
 export interface Secrets extends KeyValue {
   /** One value that only strong biometrics release, never the phone's passcode. */

@@ -1,0 +1,107 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+
+import { signInForm, signUpForm } from "@photo-vault/core";
+import type { SignInForm, SignUpForm } from "@photo-vault/core";
+
+import { useTranslation } from "../kit";
+import { FormField, FormPage, submitter } from "./FormPage";
+import { ServerRow } from "./ServerRow";
+
+interface PageProps<Values> {
+  body?: string;
+  onSubmit: (values: Values) => Promise<unknown>;
+  onBack: () => void;
+  /** Shown under the fields. */
+  children?: ReactNode;
+}
+
+const emailInput = { inputMode: "email", autoComplete: "email", enterKeyHint: "next" } as const;
+
+export function SignUpPage({ body, onSubmit, onBack, children }: PageProps<SignUpForm>) {
+  const { t } = useTranslation("welcome");
+  const form = useForm<SignUpForm>({
+    resolver: zodResolver(signUpForm),
+    defaultValues: { email: "", username: "", password: "" },
+  });
+  const submit = submitter(form, onSubmit, { emailTaken: "email", usernameTaken: "username" });
+  return (
+    <FormPage
+      title={t("signUp")}
+      body={body}
+      action={t("signUp")}
+      state={form.formState}
+      onSubmit={submit}
+      onBack={onBack}
+    >
+      <FormField
+        {...emailInput}
+        control={form.control}
+        name="email"
+        label={t("email")}
+        hint={t("emailHint")}
+        onSubmitEditing={() => form.setFocus("username")}
+      />
+      <FormField
+        control={form.control}
+        name="username"
+        label={t("username")}
+        hint={t("usernameHint")}
+        autoComplete="off"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField
+        secureTextEntry
+        control={form.control}
+        name="password"
+        label={t("password")}
+        hint={t("passwordHint")}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <ServerRow />
+      {children}
+    </FormPage>
+  );
+}
+
+export function SignInPage(props: PageProps<SignInForm> & { title?: string }) {
+  const { t } = useTranslation("welcome");
+  const form = useForm<SignInForm>({
+    resolver: zodResolver(signInForm),
+    defaultValues: { email: "", password: "" },
+  });
+  const submit = submitter(form, props.onSubmit, { wrongPassword: "password" });
+  return (
+    <FormPage
+      title={props.title ?? t("signIn")}
+      body={props.body}
+      action={t("signIn")}
+      state={form.formState}
+      onSubmit={submit}
+      onBack={props.onBack}
+    >
+      <FormField
+        {...emailInput}
+        control={form.control}
+        name="email"
+        label={t("email")}
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField
+        secureTextEntry
+        control={form.control}
+        name="password"
+        label={t("password")}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <ServerRow />
+      {props.children}
+    </FormPage>
+  );
+}
