@@ -65,7 +65,11 @@ export async function createEngine(ports: Ports, options: EngineOptions) {
   sweeper.sweep();
 
   const door = new Door(context);
-  const { guardsNothing, ...enrolment } = createEnrolment(context, door, options.pinCost ?? PIN_COST);
+  const { guardsNothing, ...enrolment } = createEnrolment(
+    context,
+    door,
+    options.pinCost ?? PIN_COST,
+  );
   let wiping: Promise<void> | undefined;
 
   function lock(): void {

@@ -89,7 +89,13 @@ export function PinPad({ onSubmit, notice, disabled }: PinPadProps) {
         </View>
       ))}
       <View style={styles.row}>
-        <Tap testID="key-erase" aria-label={t("erase")} disabled={off} onPress={erase} style={keyStyle}>
+        <Tap
+          testID="key-erase"
+          aria-label={t("erase")}
+          disabled={off}
+          onPress={erase}
+          style={keyStyle}
+        >
           <Icon icon={Delete} size={24} />
         </Tap>
         {digitKey("0")}

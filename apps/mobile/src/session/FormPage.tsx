@@ -60,14 +60,28 @@ interface FormPageProps {
   children: ReactNode;
 }
 
-export function FormPage({ title, body, action, state, onSubmit, onBack, children }: FormPageProps) {
+export function FormPage({
+  title,
+  body,
+  action,
+  state,
+  onSubmit,
+  onBack,
+  children,
+}: FormPageProps) {
   const { t } = useTranslation("errors");
   const refusal = state.errors.root?.message as ErrorCode | undefined;
   useKeys({ Escape: onBack });
   const footer = (
     <>
       {refusal && <Banner tone="danger" text={t(refusal)} testID="form-error" />}
-      <Button kind="primary" label={action} testID="submit" busy={state.isSubmitting} onPress={onSubmit} />
+      <Button
+        kind="primary"
+        label={action}
+        testID="submit"
+        busy={state.isSubmitting}
+        onPress={onSubmit}
+      />
     </>
   );
   return (

@@ -2,5 +2,9 @@ import { KitRoot } from "../kit";
 import { Launch } from "./Launch";
 
 export function App() {
-  return <KitRoot><Launch /></KitRoot>;
+  return (
+    <KitRoot>
+      <Launch />
+    </KitRoot>
+  );
 }

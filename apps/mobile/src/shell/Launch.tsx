@@ -22,6 +22,11 @@ export function Launch() {
     return <Failure error={stage.error} onRetry={() => setStage("starting")} />;
   }
   return (
-<><Recovery><Gate /></Recovery><PrivacyCover /></>
+    <>
+      <Recovery>
+        <Gate />
+      </Recovery>
+      <PrivacyCover />
+    </>
   );
 }

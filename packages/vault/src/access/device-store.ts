@@ -10,7 +10,9 @@ export class DeviceStore {
 
   static async open(ports: Ports): Promise<DeviceStore> {
     const db = await ports.databases.open("device");
-    await migrate(db, "access", [["CREATE TABLE access (name TEXT PRIMARY KEY, value TEXT NOT NULL)"]]);
+    await migrate(db, "access", [
+      ["CREATE TABLE access (name TEXT PRIMARY KEY, value TEXT NOT NULL)"],
+    ]);
     return new DeviceStore(db);
   }
 

@@ -54,7 +54,11 @@ export function createEnrolment(context: AccessContext, door: Door, pinCost: Arg
     return deviceKey;
   }
 
-  async function finish(pin: string, { decoyPin, biometricPrompt }: PinExtras, signal: AbortSignal) {
+  async function finish(
+    pin: string,
+    { decoyPin, biometricPrompt }: PinExtras,
+    signal: AbortSignal,
+  ) {
     if (!newcomer || state.getState().phase !== "pinSetup") throw new AppError("locked");
     checkNewPin(pin);
     if (decoyPin !== undefined) checkNewPin(decoyPin);

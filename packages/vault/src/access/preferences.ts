@@ -7,7 +7,14 @@ import type { KeyValue } from "../ports/index.ts";
 import type { Session } from "../session.ts";
 
 export const shakeActions = ["off", "lock", "decoy"] as const;
-export const iconVariants = ["default", "calculator", "notes", "weather", "clock", "compass"] as const;
+export const iconVariants = [
+  "default",
+  "calculator",
+  "notes",
+  "weather",
+  "clock",
+  "compass",
+] as const;
 
 // A value that cannot be read falls back to its default alone, and never stops a launch.
 const schema = z.object({

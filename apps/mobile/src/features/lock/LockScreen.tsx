@@ -11,7 +11,8 @@ function Keypad({ onForgot }: { onForgot: () => void }) {
   const { t } = useTranslation("lock");
   const waitSeconds = useEngine((state) => Math.ceil(state.waitMs / 1000));
   const biometrics = useBiometricUnlock();
-  const waiting = waitSeconds > 0 ? t("wait", { time: formatDuration(waitSeconds * 1000) }) : undefined;
+  const waiting =
+    waitSeconds > 0 ? t("wait", { time: formatDuration(waitSeconds * 1000) }) : undefined;
   return (
     <PinPage
       testID="lock-screen"
@@ -23,7 +24,12 @@ function Keypad({ onForgot }: { onForgot: () => void }) {
       onSubmit={getEngine().unlock}
     >
       {biometrics.enabled && (
-        <Button kind="plain" label={t("biometrics.use")} testID="biometrics" onPress={biometrics.ask} />
+        <Button
+          kind="plain"
+          label={t("biometrics.use")}
+          testID="biometrics"
+          onPress={biometrics.ask}
+        />
       )}
       <Button kind="plain" label={t("forgot.link")} testID="forgot-pin" onPress={onForgot} />
     </PinPage>

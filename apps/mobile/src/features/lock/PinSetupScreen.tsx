@@ -69,7 +69,11 @@ export function PinSetupScreen() {
           icon={Fingerprint}
           title={t("biometrics.offer")}
           body={t("biometrics.offerBody")}
-          accept={{ label: t("turnOn"), testID: "use-biometrics", onPress: () => answerBiometrics(true) }}
+          accept={{
+            label: t("turnOn"),
+            testID: "use-biometrics",
+            onPress: () => answerBiometrics(true),
+          }}
           onSkip={() => answerBiometrics(false)}
         />
       );
@@ -80,7 +84,11 @@ export function PinSetupScreen() {
           icon={VenetianMask}
           title={t("decoy.offer")}
           body={t("decoy.offerBody")}
-          accept={{ label: t("decoy.add"), testID: "add-decoy", onPress: () => setStep("decoyPin") }}
+          accept={{
+            label: t("decoy.add"),
+            testID: "add-decoy",
+            onPress: () => setStep("decoyPin"),
+          }}
           onSkip={() => finish(undefined, biometrics)}
         />
       );

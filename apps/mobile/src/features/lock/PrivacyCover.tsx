@@ -17,5 +17,7 @@ export function PrivacyCover() {
   }, []);
 
   if (!covered) return null;
-  return <View testID="cover" style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]} />;
+  return (
+    <View testID="cover" style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]} />
+  );
 }

@@ -29,7 +29,12 @@ export function WelcomeScreen() {
 
   const footer = (
     <>
-      <Button kind="primary" label={t("signUp")} testID="welcome-sign-up" onPress={() => setPage("signUp")} />
+      <Button
+        kind="primary"
+        label={t("signUp")}
+        testID="welcome-sign-up"
+        onPress={() => setPage("signUp")}
+      />
       <Button label={t("signIn")} testID="welcome-sign-in" onPress={() => setPage("signIn")} />
       <Button kind="plain" label={t("demo")} testID="welcome-demo" onPress={engine.startDemo} />
     </>

@@ -3,9 +3,9 @@ import type { ErrorCode } from "@photo-vault/core";
 import common from "./common.json";
 import errors from "./errors.json";
 import lock from "./lock.json";
-import welcome from "./welcome.json";
 import settings from "./settings.json";
 import shell from "./shell.json";
+import welcome from "./welcome.json";
 
 export const en = {
   common,
