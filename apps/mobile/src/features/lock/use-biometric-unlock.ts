@@ -13,16 +13,14 @@ export function useBiometricUnlock() {
   const asking = useRef(false);
   const cameBack = useRef(!getEngine().hasOpened());
 
-  async function ask() {
+  function ask() {
     if (asking.current) return;
     asking.current = true;
-    try {
-      await withSystemDialog(() => getEngine().unlockWithBiometrics(t("biometrics.prompt")));
-    } catch (error) {
-      if (!["cancelled", "locked"].includes(codeOf(error))) setFailure(errorText(error));
-    } finally {
-      asking.current = false;
-    }
+    return withSystemDialog(() => getEngine().unlockWithBiometrics(t("biometrics.prompt")))
+      .catch((error: unknown) => {
+        if (!["cancelled", "locked"].includes(codeOf(error))) setFailure(errorText(error));
+      })
+      .finally(() => (asking.current = false));
   }
 
   // It asks by itself only at launch and on coming back to the app. After a shake or a face-down
