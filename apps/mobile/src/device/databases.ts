@@ -5,7 +5,7 @@ import { Directory, File } from "expo-file-system";
 import type { Database, Databases, SqlValue, Statement } from "@photo-vault/vault";
 
 import { dataFolder, deleteEntry, pathOf } from "./phone/folders";
-import { takingTurns } from "./phone/in-turn";
+import pLimit from "p-limit";
 import { translated } from "./phone/native-errors";
 
 const folder = new Directory(dataFolder, "databases");
@@ -33,7 +33,7 @@ async function openDatabase(name: string): Promise<Database> {
   const db = open({ name: `${name}.db`, location: pathOf(folder.uri) });
   for (const pragma of PRAGMAS) await db.execute(`PRAGMA ${pragma}`);
   // op-sqlite starts a batch a moment late, so a later query or a close could overtake it.
-  const inTurn = takingTurns();
+  const inTurn = pLimit(1);
   const run = <Result>(work: () => Result | Promise<Result>) =>
     translated("unknown", () => inTurn(work));
   return {

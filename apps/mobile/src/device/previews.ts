@@ -5,7 +5,7 @@ import { getThumbnailAsync } from "expo-video-thumbnails";
 import { codeOf } from "@photo-vault/core";
 import type { Previews, Rendering } from "@photo-vault/vault";
 
-import { neutralName } from "./phone/file-names";
+import { neutralName } from "./phone/extensions";
 import { toAppError } from "./phone/native-errors";
 import { copyInto, discard, scratchFolder } from "./phone/temporary";
 

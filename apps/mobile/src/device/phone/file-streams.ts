@@ -1,9 +1,9 @@
 import { File, FileMode, Paths } from "expo-file-system";
 
-import { AppError } from "@photo-vault/core";
+import pLimit from "p-limit";
+import { AppError, chunksOf, stopIfAborted, withOpen } from "@photo-vault/core";
 import type { ByteSink, ByteSource } from "@photo-vault/core";
 
-import { takingTurns } from "./in-turn";
 import { toAppError, translated } from "./native-errors";
 
 const NEARLY_FULL_BYTES = 32 * 1024 ** 2;
@@ -15,7 +15,7 @@ export async function openFile(uri: string, onClose?: () => void): Promise<ByteS
     if (!file.exists) throw new AppError("notFound");
     const handle = file.open(FileMode.ReadOnly);
     // A handle has one position, so overlapping reads must not share it.
-    const inTurn = takingTurns();
+    const inTurn = pLimit(1);
     const size = handle.size;
     if (size === null) {
       handle.close();
@@ -43,7 +43,7 @@ export async function openFile(uri: string, onClose?: () => void): Promise<ByteS
 }
 
 /** iOS words a full disk in the user's language, and `create` does not report one at all. */
-async function writing<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+export async function writing<Result>(work: () => Result | Promise<Result>): Promise<Result> {
   try {
     return await work();
   } catch (cause) {
@@ -52,14 +52,26 @@ async function writing<Result>(work: () => Result | Promise<Result>): Promise<Re
   }
 }
 
-export async function createFile(file: File): Promise<ByteSink> {
-  const handle = await writing(() => {
-    file.create({ intermediates: true, overwrite: true });
-    return file.open(FileMode.WriteOnly);
-  });
-  const inTurn = takingTurns();
+async function sinkOf(file: File): Promise<ByteSink> {
+  const handle = await writing(() => file.open(FileMode.WriteOnly));
+  const inTurn = pLimit(1);
   return {
     write: (bytes) => inTurn(() => writing(() => handle.writeBytes(bytes))),
     close: () => inTurn(() => writing(() => handle.close())),
   };
+}
+
+export async function createFile(file: File): Promise<ByteSink> {
+  await writing(() => file.create({ intermediates: true, overwrite: true }));
+  return sinkOf(file);
+}
+
+/** Writes all of `source` to a file that exists and is empty. */
+export function fillFile(file: File, source: ByteSource, signal?: AbortSignal): Promise<void> {
+  return withOpen(sinkOf(file), async (sink) => {
+    for await (const chunk of chunksOf(source)) {
+      stopIfAborted(signal);
+      await sink.write(chunk);
+    }
+  });
 }

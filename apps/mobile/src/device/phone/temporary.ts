@@ -2,11 +2,11 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
-import { chunksOf, withOpen } from "@photo-vault/core";
+import type { IncomingFile } from "@photo-vault/vault";
 import type { ByteSource } from "@photo-vault/core";
 
 import { vaultDevice } from "../../../modules/vault-device";
-import { createFile } from "./file-streams";
+import { fillFile, openFile, writing } from "./file-streams";
 import { deleteEntry, isWithin, pathOf } from "./folders";
 
 const SCRATCH = "Scratch";
@@ -29,7 +29,7 @@ const CAPTURE_FOLDERS = ["Camera", "DocumentScanner", "ExpoAudio", "Audio"];
 
 const holds = new Set<{ path: string }>();
 
-export const cacheFolder = (name: string) => new Directory(Paths.cache, name);
+const cacheFolder = (name: string) => new Directory(Paths.cache, name);
 
 function systemTemporary(): Directory[] {
   return Platform.OS === "ios" && vaultDevice ? [new Directory(vaultDevice.temporaryFolder())] : [];
@@ -72,6 +72,21 @@ export function borrow(uri: string): () => void {
   };
 }
 
+/** A pick, capture or share-in for the engine: held until it is sealed, then deleted. */
+export function incomingFile(uri: string, name: string): IncomingFile {
+  return { name, open: () => openFile(uri), release: borrow(uri) };
+}
+
+/** Runs a library call that fills a cache folder, so that a lock meanwhile sweeps nothing there. */
+export async function whileFilling<Result>(folder: string, work: () => Promise<Result>): Promise<Result> {
+  const releases = [cacheFolder(folder), ...systemTemporary()].map(({ uri }) => hold(uri));
+  try {
+    return await work();
+  } finally {
+    for (const release of releases) release();
+  }
+}
+
 /** A new empty folder that the next sweep deletes, unless it is held. */
 export function scratchFolder(): Directory {
   const folder = new Directory(cacheFolder(SCRATCH), randomUUID());
@@ -80,11 +95,10 @@ export function scratchFolder(): Directory {
 }
 
 /** Writes plaintext for a library that reads only files. */
-export async function copyInto(folder: Directory, name: string, source: ByteSource): Promise<File> {
+export async function copyInto(folder: Directory, name: string, source: ByteSource, signal?: AbortSignal): Promise<File> {
   const file = new File(folder, name);
-  await withOpen(createFile(file), async (sink) => {
-    for await (const chunk of chunksOf(source)) await sink.write(chunk);
-  });
+  await writing(() => file.create());
+  await fillFile(file, source, signal);
   return file;
 }
 
