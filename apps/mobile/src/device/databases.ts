@@ -1,11 +1,11 @@
 import { open } from "@op-engineering/op-sqlite";
 import type { SQLBatchTuple } from "@op-engineering/op-sqlite";
 import { Directory, File } from "expo-file-system";
+import pLimit from "p-limit";
 
 import type { Database, Databases, SqlValue, Statement } from "@photo-vault/vault";
 
 import { dataFolder, deleteEntry, pathOf } from "./phone/folders";
-import pLimit from "p-limit";
 import { translated } from "./phone/native-errors";
 
 const folder = new Directory(dataFolder, "databases");

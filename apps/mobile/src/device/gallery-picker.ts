@@ -1,7 +1,8 @@
-import { AppError } from "@photo-vault/core";
-import type { GalleryPick } from "@photo-vault/vault";
 import { AssetField, MediaType, Query } from "expo-media-library";
 import { Platform } from "react-native";
+
+import { AppError } from "@photo-vault/core";
+import type { GalleryPick } from "@photo-vault/vault";
 
 import { askForGallery } from "./phone/gallery-access";
 import { translated } from "./phone/native-errors";
@@ -24,15 +25,16 @@ function pickAssets(): Promise<GalleryPick[]> {
 }
 
 function page(offset: number) {
-  return (
-    new Query()
-      .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO])
-      // On Android, downloads and received pictures have no creation time.
-      .orderBy({ key: ios ? AssetField.CREATION_TIME : AssetField.MODIFICATION_TIME, ascending: false })
-      .offset(offset)
-      .limit(PAGE)
-      .exeForMetadata()
-  );
+  return new Query()
+    .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO])
+    // On Android, downloads and received pictures have no creation time.
+    .orderBy({
+      key: ios ? AssetField.CREATION_TIME : AssetField.MODIFICATION_TIME,
+      ascending: false,
+    })
+    .offset(offset)
+    .limit(PAGE)
+    .exeForMetadata();
 }
 
 export const galleryPicker: GalleryPicker = {

@@ -1,5 +1,6 @@
-import { stopIfAborted, withOpen } from "@photo-vault/core";
 import { fromByteArray } from "react-native-quick-base64";
+
+import { stopIfAborted, withOpen } from "@photo-vault/core";
 
 import { neutralName } from "./phone/extensions";
 import { copyInto, discard, scratchFolder } from "./phone/temporary";

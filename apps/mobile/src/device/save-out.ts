@@ -1,8 +1,9 @@
-import { AppError, stopIfAborted, withOpen } from "@photo-vault/core";
 import { Directory, Paths } from "expo-file-system";
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+
+import { AppError, stopIfAborted, withOpen } from "@photo-vault/core";
 
 import { vaultDevice } from "../../modules/vault-device";
 import { freeFileNames, safeFileName } from "./file-names";
@@ -27,7 +28,9 @@ async function withCopy(
   lifeMs = 0,
 ): Promise<void> {
   // The gallery and other apps go by the extension.
-  const ending = Paths.extname(safeFileName(file.name)) ? "" : Paths.extname(neutralName(file.mime));
+  const ending = Paths.extname(safeFileName(file.name))
+    ? ""
+    : Paths.extname(neutralName(file.mime));
   const folder = scratchFolder();
   const giveBack = borrow(folder.uri);
   let wait = 0;

@@ -1,6 +1,6 @@
 import { File, FileMode, Paths } from "expo-file-system";
-
 import pLimit from "p-limit";
+
 import { AppError, chunksOf, stopIfAborted, withOpen } from "@photo-vault/core";
 import type { ByteSink, ByteSource } from "@photo-vault/core";
 

@@ -5,7 +5,10 @@ import type { ErrorCode } from "@photo-vault/core";
 const causes: [RegExp, ErrorCode][] = [
   [/ENOSPC|No space left|enough space|out of space|disk is full/i, "diskFull"],
   [/(NSCocoaErrorDomain\D+640|PHPhotosErrorDomain\D+3305|NSPOSIXErrorDomain\D+28)\b/, "diskFull"],
-  [/PHPhotosErrorDomain\D+3072\b|User didn't grant write|User canceled|^ERR_\w*CANCELLED/, "cancelled"],
+  [
+    /PHPhotosErrorDomain\D+3072\b|User didn't grant write|User canceled|^ERR_\w*CANCELLED/,
+    "cancelled",
+  ],
   [/PHPhotosErrorDomain\D+316[49]\b|NSURLErrorDomain|CloudPhotoLibraryErrorDomain/, "inCloud"],
   [/PHPhotosErrorDomain\D+331[01]\b|^ERR_\w*PERMISSION|SecurityException|EACCES/, "noPermission"],
   [/^ERR_ASSET_NOT_FOUND|FileNotFoundException|ENOENT/, "notFound"],

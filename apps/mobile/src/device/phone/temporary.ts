@@ -2,8 +2,8 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
-import type { IncomingFile } from "@photo-vault/vault";
 import type { ByteSource } from "@photo-vault/core";
+import type { IncomingFile } from "@photo-vault/vault";
 
 import { vaultDevice } from "../../../modules/vault-device";
 import { fillFile, openFile, writing } from "./file-streams";
@@ -78,7 +78,10 @@ export function incomingFile(uri: string, name: string): IncomingFile {
 }
 
 /** Runs a library call that fills a cache folder, so that a lock meanwhile sweeps nothing there. */
-export async function whileFilling<Result>(folder: string, work: () => Promise<Result>): Promise<Result> {
+export async function whileFilling<Result>(
+  folder: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
   const releases = [cacheFolder(folder), ...systemTemporary()].map(({ uri }) => hold(uri));
   try {
     return await work();
@@ -95,7 +98,12 @@ export function scratchFolder(): Directory {
 }
 
 /** Writes plaintext for a library that reads only files. */
-export async function copyInto(folder: Directory, name: string, source: ByteSource, signal?: AbortSignal): Promise<File> {
+export async function copyInto(
+  folder: Directory,
+  name: string,
+  source: ByteSource,
+  signal?: AbortSignal,
+): Promise<File> {
   const file = new File(folder, name);
   await writing(() => file.create());
   await fillFile(file, source, signal);
