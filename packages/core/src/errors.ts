@@ -32,6 +32,7 @@ export const errorCodes = [
   "overQuota",
   "pinInUse",
   "rateLimited",
+  "serverFault",
   "shortPassword",
   "signInNeeded",
   "suspended",

@@ -1,0 +1,48 @@
+import { lockUser } from "../accounts/users.ts";
+import type { Context } from "../context.ts";
+import type { Db } from "../db/schema.ts";
+import { pieceIndexes, pieceKey } from "./pieces.ts";
+import { addUsedBytes } from "./quota.ts";
+
+const BATCH = 500;
+
+/** Gives the quota back, and queues the bytes for `removeDoomed`. Held blobs stay. */
+export async function deleteUnheldBlobs(transaction: Db, ids: string[], ownerId?: string) {
+  if (ids.length === 0) return;
+  let query = transaction.deleteFrom("blobs").where("id", "in", ids);
+  if (ownerId) query = query.where("owner_id", "=", ownerId);
+  const deleted = await query.where("expires_at", "is not", null).returningAll().execute();
+  for (const { owner_id, charged, storage_key, size } of deleted) {
+    await transaction.insertInto("doomed_blobs").values({ storage_key, size }).execute();
+    if (charged > 0) await addUsedBytes(transaction, owner_id, -charged);
+  }
+}
+
+/** Removes the bytes of deleted blobs. What a fault or a crash leaves, the next sweep takes. */
+export async function removeDoomed({ db, store, logFault }: Context): Promise<void> {
+  try {
+    for (;;) {
+      const doomed = await db.selectFrom("doomed_blobs").selectAll().limit(BATCH).execute();
+      if (doomed.length === 0) return;
+      for (const blob of doomed) {
+        for (const index of pieceIndexes(blob.size)) await store.remove(pieceKey(blob, index));
+      }
+      const keys = doomed.map((blob) => blob.storage_key);
+      await db.deleteFrom("doomed_blobs").where("storage_key", "in", keys).execute();
+    }
+  } catch (error) {
+    logFault(error);
+  }
+}
+
+export async function expireAbandonedBlobs(context: Context): Promise<void> {
+  const expired = (db: Db) => db.selectFrom("blobs").where("expires_at", "<=", context.now());
+  for (const { owner_id } of await expired(context.db).select("owner_id").distinct().execute()) {
+    await context.db.transaction().execute(async (transaction) => {
+      await lockUser(transaction, owner_id);
+      const query = expired(transaction).select("id").where("owner_id", "=", owner_id);
+      const ids = (await query.limit(BATCH).execute()).map((blob) => blob.id);
+      await deleteUnheldBlobs(transaction, ids);
+    });
+  }
+}

@@ -1,0 +1,91 @@
+import { createHash, subtle } from "node:crypto";
+
+import type { Selectable } from "kysely";
+
+import { AppError, PIECE_BYTES, pieceCount, toHex } from "@photo-vault/core";
+
+import type { Context } from "../context.ts";
+import type { Db, Tables } from "../db/schema.ts";
+
+export type Blob = Selectable<Tables["blobs"]>;
+
+/** How long a blob that nothing holds is kept after its last sign of life. */
+export const ABANDONED_MS = 7 * 24 * 3_600_000;
+
+export const pieceKey = (blob: { storage_key: string }, index: number) =>
+  `${blob.storage_key}.${index}`;
+
+export const pieceIndexes = (size: number) => Array.from({ length: pieceCount(size) }, (_, n) => n);
+
+export const pieceSize = (blob: Blob, index: number) =>
+  Math.min(PIECE_BYTES, blob.size - index * PIECE_BYTES);
+
+export function findBlob(db: Db, id: string): Promise<Blob | undefined> {
+  return db.selectFrom("blobs").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+export async function missingPieces(db: Db, blob: { id: string; size: number }) {
+  const query = db.selectFrom("pieces").select("position").where("blob_id", "=", blob.id);
+  const present = new Set((await query.execute()).map((row) => row.position));
+  return pieceIndexes(blob.size).filter((index) => !present.has(index));
+}
+
+/** Returns the SHA-256 of what was stored. A body of the wrong length replaces nothing. */
+export async function storePiece(
+  context: Context,
+  blob: Blob,
+  index: number,
+  body: AsyncIterable<Uint8Array>,
+): Promise<string> {
+  const hash = createHash("sha256");
+  async function* measured() {
+    let left = pieceSize(blob, index);
+    for await (const chunk of body) {
+      left -= chunk.length;
+      if (left < 0) break;
+      hash.update(chunk);
+      yield chunk;
+    }
+    if (left !== 0) throw new AppError("badRequest");
+  }
+  await context.store.put(pieceKey(blob, index), measured());
+
+  if (!(await recordPiece(context, blob, index))) {
+    await context.store.remove(pieceKey(blob, index));
+    throw new AppError("notFound");
+  }
+  return hash.digest("hex");
+}
+
+/** False where the blob was deleted while the piece was on its way. */
+function recordPiece(context: Context, blob: Blob, index: number): Promise<boolean> {
+  return context.db.transaction().execute(async (transaction) => {
+    const { numUpdatedRows } = await transaction
+      .updateTable("blobs")
+      .set((row) => ({
+        expires_at: row
+          .case()
+          .when("expires_at", "is", null)
+          .then(row.ref("expires_at"))
+          .else(row.val(context.now() + ABANDONED_MS))
+          .end(),
+      }))
+      .where("id", "=", blob.id)
+      .where("storage_key", "=", blob.storage_key)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) return false;
+    await transaction
+      .insertInto("pieces")
+      .values({ blob_id: blob.id, position: index })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return true;
+  });
+}
+
+/** Reads the piece from the store now. No stored hash stands in for it. */
+export async function hashPiece(context: Context, blob: Blob, index: number) {
+  const bytes = await context.store.get(pieceKey(blob, index)).catch(context.logFault);
+  if (!bytes) return null;
+  return toHex(new Uint8Array(await subtle.digest("SHA-256", bytes as Uint8Array<ArrayBuffer>)));
+}

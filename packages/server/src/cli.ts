@@ -1,0 +1,58 @@
+import { parseArgs } from "node:util";
+
+import manifest from "../package.json" with { type: "json" };
+import { readSettings, settingsHelp } from "./settings.ts";
+
+const SHUTDOWN_MS = 10_000;
+
+const help = `Runs the Photo Vault server.
+
+Options:
+  -h, --help            Show this text
+  -v, --version         Show the version
+
+${settingsHelp}`;
+
+function explain(failure: string, remedy = "") {
+  return (cause: NodeJS.ErrnoException): never => {
+    throw new Error(`${failure}: ${cause.message || cause.code}. ${remedy}`.trim(), { cause });
+  };
+}
+
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const { createServer } = await import("./server.ts");
+  const server = await createServer(settings).catch(
+    explain(
+      `Cannot use the data folder ${settings.dataDir}`,
+      "Set VAULT_DATA_DIR to a folder that you can write to.",
+    ),
+  );
+  const address = await server.listen(settings.port, settings.host).catch((error) => {
+    if (error.code !== "EADDRINUSE")
+      return explain(`Cannot listen on port ${settings.port}`)(error);
+    throw new Error(`Port ${settings.port} is in use. Set PORT to another, or to 0 for any.`);
+  });
+
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.on(signal, () => {
+      // Everything acknowledged is already stored, so a stalled upload need not hold this up.
+      setTimeout(() => process.exit(), SHUTDOWN_MS).unref();
+      void server.close().finally(() => process.exit());
+    });
+  }
+  console.log(`Photo Vault is running at ${address}`);
+  void server.sweep();
+}
+
+try {
+  const { values } = parseArgs({
+    options: { help: { type: "boolean", short: "h" }, version: { type: "boolean", short: "v" } },
+  });
+  if (values.help) console.log(help);
+  else if (values.version) console.log(manifest.version);
+  else await serve();
+} catch (error) {
+  console.error((error as Error).message);
+  process.exit(1);
+}

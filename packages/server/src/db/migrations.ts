@@ -1,0 +1,19 @@
+import { Migrator } from "kysely/migration";
+
+import { accountMigrations } from "../accounts/tables.ts";
+import { blobMigrations } from "../blobs/tables.ts";
+import { syncMigrations } from "../sync/tables.ts";
+import type { Db } from "./schema.ts";
+
+/** They run in the order of their numbers. A released migration never changes. */
+const migrations = {
+  ...accountMigrations,
+  ...blobMigrations,
+  ...syncMigrations,
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,98 @@
+import { tierQuotas } from "@photo-vault/core";
+import type { Tier } from "@photo-vault/core";
+
+import { serveDevices } from "./accounts/devices.ts";
+import { serveAccounts } from "./accounts/routes.ts";
+import { removeDoomed } from "./blobs/deletion.ts";
+import { findBlob, pieceKey } from "./blobs/pieces.ts";
+import { serveBlobs } from "./blobs/routes.ts";
+import type { Context } from "./context.ts";
+import { migrate } from "./db/migrations.ts";
+import { createApp } from "./http/app.ts";
+import { Router } from "./http/router.ts";
+import { forgetOldAttempts } from "./http/throttle.ts";
+import { serveWebBuild } from "./http/web.ts";
+import { logFault } from "./log.ts";
+import { loadSecret } from "./secrets.ts";
+import { openStorage } from "./storage.ts";
+import type { StorageOptions } from "./storage.ts";
+import { serveSync } from "./sync/routes.ts";
+
+const SWEEP_MS = 60_000;
+
+const areas = [serveAccounts, serveDevices, serveBlobs, serveSync];
+
+export interface ServerOptions extends StorageOptions {
+  /** The address that devices use. Setting it ends local mode. */
+  publicUrl?: string;
+  /** How many proxies stand in front, for telling callers' addresses apart. */
+  proxyHops?: number;
+  /** The app's browser build. It is served in local mode only. */
+  webDir?: string;
+  now?: () => number;
+  freeQuotaBytes?: number;
+}
+
+export type Server = Awaited<ReturnType<typeof createServer>>;
+
+export async function createServer(options: ServerOptions = {}) {
+  const { db, store, pieces } = await openStorage(options);
+  await migrate(db);
+  const context: Context = {
+    db,
+    store,
+    now: options.now ?? Date.now,
+    secret: await loadSecret(db),
+    local: options.publicUrl === undefined,
+    freeQuotaBytes: options.freeQuotaBytes ?? tierQuotas.free,
+    blobReaders: [],
+    sweeps: [() => forgetOldAttempts(context)],
+    logFault,
+  };
+
+  const app = await createApp(context, options.proxyHops ?? 0);
+  const router = new Router(app, context);
+  for (const serve of areas) serve(router, context);
+  if (context.local && options.webDir) await serveWebBuild(app, options.webDir);
+  await app.ready();
+
+  let sweeping = Promise.resolve();
+  const sweep = () =>
+    (sweeping = sweeping.then(async () => {
+      for (const clean of context.sweeps) await clean().catch(logFault);
+      await removeDoomed(context);
+    }));
+  const timer = setInterval(sweep, SWEEP_MS).unref();
+  const updateUser = (id: string) => db.updateTable("users").where("id", "=", id);
+
+  return {
+    app,
+    db,
+    store,
+    /** The in-memory store's pieces, by `pieceKey`. */
+    pieces,
+    /** Runs the clean-ups that otherwise run every minute. */
+    sweep,
+    async pieceKey(blobId: string, index: number): Promise<string> {
+      const blob = await findBlob(db, blobId);
+      if (!blob) throw new Error(`No blob has the id ${blobId}`);
+      return pieceKey(blob, index);
+    },
+    async setQuota(userId: string, bytes: number | null): Promise<void> {
+      await updateUser(userId).set({ quota_bytes: bytes }).execute();
+    },
+    async setTier(userId: string, tier: Tier): Promise<void> {
+      await updateUser(userId).set({ tier, tier_ends_at: null }).execute();
+    },
+    /** Returns the address. Local mode listens on loopback, whatever `host` says. */
+    listen: (port = 0, host = "127.0.0.1") =>
+      app.listen({ port, host: context.local ? "127.0.0.1" : host }),
+    /** Lets requests that are under way finish. */
+    async close(): Promise<void> {
+      clearInterval(timer);
+      await app.close();
+      await sweeping;
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { recordRoutes } from "@photo-vault/core";
+
+import { removeDoomed } from "../blobs/deletion.ts";
+import type { Context } from "../context.ts";
+import type { Router } from "../http/router.ts";
+import { readFeed } from "./feed.ts";
+import { confirmRecords, pushChanges } from "./records.ts";
+
+export function serveSync(router: Router, context: Context): void {
+  router.handle(recordRoutes.push, async ({ changes }, { userId }) => {
+    const results = await pushChanges(context, userId, changes);
+    if (changes.some((change) => change.sealed === null)) await removeDoomed(context);
+    return { results };
+  });
+
+  router.handle(recordRoutes.changes, ({ cursor }, { userId }) =>
+    readFeed(context.db, userId, cursor),
+  );
+
+  router.handle(recordRoutes.confirm, async ({ ids }, { userId }) => ({
+    userId,
+    records: await confirmRecords(context, userId, ids),
+  }));
+}
