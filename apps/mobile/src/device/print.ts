@@ -1,0 +1,20 @@
+import { printToFileAsync } from "expo-print";
+
+import { AppError, readAll } from "@photo-vault/core";
+import type { PdfLayout } from "@photo-vault/vault";
+
+import { openFile } from "./phone/file-streams";
+import { translated } from "./phone/native-errors";
+import { borrow } from "./phone/temporary";
+import { pagesAsHtml } from "./print-html";
+
+export async function printPdf(layout: PdfLayout): Promise<Uint8Array> {
+  const html = await pagesAsHtml(layout);
+  const { uri, numberOfPages } = await translated("pdfFailed", () =>
+    printToFileAsync({ html, ...layout.paper }),
+  );
+  const bytes = await readAll(openFile(uri, borrow(uri)));
+  // A scan's pages are deleted once their PDF is stored, so a short one must not pass.
+  if (numberOfPages < layout.pages.length) throw new AppError("pdfFailed");
+  return bytes;
+}
