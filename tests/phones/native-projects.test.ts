@@ -32,9 +32,12 @@ function permissionsIn(xml) {
 
 describe("Android", () => {
   test("asks only for what the app uses, counting what libraries add", () => {
-    const libraries = globSync("node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml", {
-      cwd: root,
-    });
+    const libraries = globSync(
+      "{node_modules,node_modules/@*,apps/mobile/modules}/*/android/src/main/AndroidManifest.xml",
+      {
+        cwd: root,
+      },
+    );
     const all = [manifest(), ...libraries.map((path) => read(join(root, path)))].flatMap(
       permissionsIn,
     );
@@ -47,6 +50,7 @@ describe("Android", () => {
       "ACCESS_WIFI_STATE",
       "CAMERA",
       "DETECT_SCREEN_CAPTURE",
+      "DETECT_SCREEN_RECORDING",
       "HIGH_SAMPLING_RATE_SENSORS",
       "INTERNET",
       "MODIFY_AUDIO_SETTINGS",

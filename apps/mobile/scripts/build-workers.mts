@@ -1,6 +1,6 @@
 // Metro cannot build a service worker or resolve files from inside a worker, so the browser's
 // workers are bundled here, into the folder that Expo copies to the root of the web build.
-import { copyFile, glob, rm } from "node:fs/promises";
+import { copyFile, cp, glob, rm } from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -36,4 +36,13 @@ for (const wasm of [
   "libheif-js/libheif-wasm/libheif.wasm",
 ]) {
   await copyFile(fileURLToPath(import.meta.resolve(wasm)), path.join(folder, path.basename(wasm)));
+}
+// PDF.js fetches its worker, fonts and decoders by address. Its script engine is left out.
+const pdfJs = path.dirname(fileURLToPath(import.meta.resolve("pdfjs-dist/package.json")));
+const pdfParts = ["cmaps", "iccs", "standard_fonts", "wasm", "legacy/build/pdf{,.worker}.min.mjs"];
+for await (const part of glob(pdfParts, { cwd: pdfJs })) {
+  await cp(path.join(pdfJs, part), path.join(folder, "pdf", path.basename(part)), {
+    recursive: true,
+    filter: (source) => !/quickjs|nowasm/iu.test(path.basename(source)),
+  });
 }

@@ -9,6 +9,7 @@ export const limits = {
   attachmentBytes: 100 * MB,
   voiceMs: 15 * 60_000,
   jsonBytes: MB,
+  pdfPages: 150,
   previewPixels: 250_000_000,
   trashDays: 30,
 } as const;

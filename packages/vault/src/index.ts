@@ -22,3 +22,7 @@ export { mimeOf } from "./import/inspect-type.ts";
 export { isPin, pinLength } from "./access/pin.ts";
 export * from "./engine.ts";
 export type { EngineState } from "./access/state.ts";
+export * from "./documents/expiry.ts";
+export * from "./documents/pdf.ts";
+export * from "./documents/reminders.ts";
+export * from "./documents/share-in.ts";

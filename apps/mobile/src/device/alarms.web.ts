@@ -22,7 +22,9 @@ async function show({ title, body }: AlarmWords) {
   // Browsers on Android notify only through a service worker.
   const worker = await navigator.serviceWorker.getRegistration();
   const options = { body, tag: STORAGE_KEY };
-  return worker?.active ? worker.showNotification(title, options) : new Notification(title, options);
+  return worker?.active
+    ? worker.showNotification(title, options)
+    : new Notification(title, options);
 }
 
 /** A browser has no alarms of its own: one rings while the app is open, or else when it next opens. */

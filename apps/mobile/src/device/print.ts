@@ -1,4 +1,5 @@
 import { printToFileAsync } from "expo-print";
+import { fromByteArray } from "react-native-quick-base64";
 
 import { AppError, readAll } from "@photo-vault/core";
 import type { PdfLayout } from "@photo-vault/vault";
@@ -8,13 +9,16 @@ import { translated } from "./phone/native-errors";
 import { borrow } from "./phone/temporary";
 import { pagesAsHtml } from "./print-html";
 
-export async function printPdf(layout: PdfLayout): Promise<Uint8Array> {
-  const html = await pagesAsHtml(layout);
+export async function printPdf({ paper, pages }: PdfLayout): Promise<Uint8Array> {
+  const html = pagesAsHtml(
+    paper,
+    pages.map(({ jpeg }) => fromByteArray(jpeg)),
+  );
   const { uri, numberOfPages } = await translated("pdfFailed", () =>
-    printToFileAsync({ html, ...layout.paper }),
+    printToFileAsync({ html, ...paper }),
   );
   const bytes = await readAll(openFile(uri, borrow(uri)));
   // A scan's pages are deleted once their PDF is stored, so a short one must not pass.
-  if (numberOfPages < layout.pages.length) throw new AppError("pdfFailed");
+  if (numberOfPages < pages.length) throw new AppError("pdfFailed");
   return bytes;
 }

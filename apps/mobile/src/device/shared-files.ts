@@ -6,7 +6,7 @@ import type { IncomingFile } from "@photo-vault/vault";
 
 import { openFile } from "./phone/file-streams";
 import { isWithin, pathOf } from "./phone/folders";
-import { borrow, discard, unsealedFiles } from "./phone/temporary";
+import { discard, incomingFile } from "./phone/temporary";
 
 /** As the native module sends it. The library's own hook drops `contentUri` and `thumbnail`. */
 interface SentFile {
@@ -16,34 +16,30 @@ interface SentFile {
   thumbnail?: string;
   /** Android: the sender's own address, and either a copy or the user's original. */
   contentUri?: string;
-  filePath?: string;
+  filePath?: string | null;
 }
 
 const fileUrl = (path: string) => `file://${path.split("/").map(encodeURIComponent).join("/")}`;
 
-/** `borrow` deletes only inside the app's temporary folders, so an original is safe. */
-const incoming = (name: string, uri: string, copy = uri): IncomingFile => ({
-  name,
-  open: () => openFile(uri),
-  release: borrow(copy),
-});
-
 function filesIn(value: string | { files?: SentFile[] }): IncomingFile[] {
-  const { files = [] }: { files?: SentFile[] } = typeof value === "string" ? JSON.parse(value) : value;
-  return files.flatMap(({ fileName, path, thumbnail, contentUri, filePath = "" }) => {
+  const { files = [] }: { files?: SentFile[] } =
+    typeof value === "string" ? JSON.parse(value) : value;
+  return files.flatMap(({ fileName, path, thumbnail, contentUri, filePath }) => {
     if (thumbnail) discard(thumbnail);
-    if (path) return [incoming(fileName ?? Paths.basename(pathOf(path)), path)];
+    if (path) return [incomingFile(path, fileName ?? Paths.basename(pathOf(path)))];
     if (!contentUri) return [];
-    // Android's copies of two files with one name overwrite each other.
+    if (!filePath) return [incomingFile(contentUri, fileName ?? "")];
+    // `incomingFile` deletes only inside the app's temporary folders, so an original is safe.
+    const file = incomingFile(fileUrl(filePath), fileName ?? "");
+    // The copies of two files with one name overwrite each other.
     const isSoleCopy =
-      isWithin(filePath ?? "", pathOf(Paths.cache.uri)) &&
+      isWithin(pathOf(fileUrl(filePath)), pathOf(Paths.cache.uri)) &&
       files.filter((other) => other.filePath === filePath).length === 1;
-    const source = isSoleCopy ? fileUrl(filePath) : contentUri;
-    return [incoming(fileName ?? "", source, filePath ?? contentUri)];
+    return [isSoleCopy ? file : { ...file, open: () => openFile(contentUri) }];
   });
 }
 
-/** Hands over what other apps share, and first what a kill left unsealed. Call once a launch. */
+/** Hands over what other apps share. Call once a launch. */
 export async function listenForSharedFiles(onFiles: (files: IncomingFile[]) => void) {
   ShareIntentModule?.addListener("onChange", ({ value }) => {
     ShareIntentModule?.clearShareIntent(getShareExtensionKey());
@@ -53,9 +49,5 @@ export async function listenForSharedFiles(onFiles: (files: IncomingFile[]) => v
   Linking.addEventListener("url", ({ url }) => {
     if (url.includes("://dataUrl=")) void ShareIntentModule?.getShareIntent(url);
   });
-  try {
-    await ShareIntentModule?.getShareIntent((await Linking.getInitialURL()) ?? "");
-  } finally {
-    onFiles(unsealedFiles().map(({ name, uri }) => incoming(name, uri)));
-  }
+  await ShareIntentModule?.getShareIntent((await Linking.getInitialURL()) ?? "");
 }

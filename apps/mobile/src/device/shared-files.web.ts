@@ -7,7 +7,9 @@ export async function listenForSharedFiles(onFiles: (files: IncomingFile[]) => v
   function take(event: Event, data: DataTransfer | null) {
     if (!data?.files.length) return;
     event.preventDefault();
-    onFiles([...data.files].map((file) => ({ name: file.name, open: async () => blobSource(file) })));
+    onFiles(
+      [...data.files].map((file) => ({ name: file.name, open: async () => blobSource(file) })),
+    );
   }
 
   addEventListener("dragover", (event) => {

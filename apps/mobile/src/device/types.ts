@@ -1,5 +1,12 @@
 import type { ByteSource } from "@photo-vault/core";
-import type { GalleryAccess, GalleryPick, IncomingFile, PartRole } from "@photo-vault/vault";
+import type {
+  AlarmAccess,
+  Alarms,
+  GalleryAccess,
+  GalleryPick,
+  IncomingFile,
+  PartRole,
+} from "@photo-vault/vault";
 
 export interface GalleryEntry extends GalleryPick {
   isVideo: boolean;
@@ -57,4 +64,24 @@ export interface SaveOut {
   toFiles(itemCount: number): Promise<Destination>;
   /** The system's share sheet. */
   share: Destination;
+}
+
+export interface AlarmWords {
+  title: string;
+  body: string;
+}
+
+export interface DeviceAlarms extends Alarms {
+  /** Call it from a tap. */
+  request(): Promise<AlarmAccess>;
+  /** Phones only: the system's page where a refusal can be taken back. */
+  openSettings?: () => Promise<void>;
+}
+
+export interface PdfViewProps {
+  uri: string;
+  background: string;
+  /** Pages count from 1. First called once the document has opened. */
+  onPage: (page: number, count: number) => void;
+  onError: (error: unknown) => void;
 }

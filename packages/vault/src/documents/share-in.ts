@@ -58,7 +58,8 @@ export class ShareIn {
       const error = await slot.inbox.put(PURPOSE, group, null).then(() => null, codeOf);
       if (error) progress.refused.push({ name: group[0]?.name ?? "", error });
       // With a full disk the temporary copy stays, and the next launch takes it in.
-      if (error !== "diskFull") await Promise.allSettled(group.map(async (file) => file.release?.()));
+      if (error !== "diskFull")
+        await Promise.allSettled(group.map(async (file) => file.release?.()));
       progress.arriving -= group.length;
       this.#changed();
     });

@@ -21,7 +21,9 @@ export async function openPdf(url: string, signal: AbortSignal): Promise<PdfJs.P
   });
   signal.addEventListener("abort", () => void loading.destroy());
   return loading.promise.catch((cause: Error) => {
-    throw new AppError(cause.name === "PasswordException" ? "protectedPdf" : "unreadablePdf", { cause });
+    throw new AppError(cause.name === "PasswordException" ? "protectedPdf" : "unreadablePdf", {
+      cause,
+    });
   });
 }
 
