@@ -35,6 +35,23 @@ export interface EngineOptions {
 
 export type Engine = Awaited<ReturnType<typeof createEngine>>;
 
+/** Deleting from the gallery is the one system dialog that the engine opens itself. */
+function withDeleteQuestion(
+  ports: Ports,
+  hold: (ask: () => Promise<void>) => Promise<void>,
+): Ports {
+  const { gallery } = ports;
+  return {
+    ...ports,
+    gallery: {
+      access: () => gallery.access(),
+      describe: (assetId) => gallery.describe(assetId),
+      open: (assetId, resourceKey) => gallery.open(assetId, resourceKey),
+      remove: (assetIds) => hold(() => gallery.remove(assetIds)),
+    },
+  };
+}
+
 async function loadContext(ports: Ports, options: EngineOptions): Promise<AccessContext> {
   const { serverUrl: defaultAddress, development } = options;
   const [store, link, security] = await Promise.all([
@@ -58,7 +75,8 @@ async function loadContext(ports: Ports, options: EngineOptions): Promise<Access
 }
 
 /** The device's one way in and out. Call once a launch: it always starts locked, or at Welcome. */
-export async function createEngine(ports: Ports, options: EngineOptions) {
+export async function createEngine(device: Ports, options: EngineOptions) {
+  const ports = withDeleteQuestion(device, (ask) => presence.withSystemDialog(ask));
   const context = await loadContext(ports, options);
   const { state, link, store, keyring, tries, slots, sweeper, inTurn } = context;
   if (!keyring.exists) await clearDevice(context);
