@@ -1,0 +1,179 @@
+import { createHash } from "node:crypto";
+import { readFile, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { buildBarePage } from "./adapters/build.ts";
+import { expect, findPlaintext, test } from "./harness/index.ts";
+
+const webFolder = join(tmpdir(), `vault-adapters-${process.pid}`);
+test.use({ serverEnv: { VAULT_WEB_DIR: webFolder } });
+test.beforeAll(() => buildBarePage(join(import.meta.dirname, "adapters/page.js"), webFolder));
+test.afterAll(() => rm(webFolder, { recursive: true }));
+
+test("storage outlives a reload, refuses a second tab and reports a full disk", async ({
+  device: { page, devTools },
+}) => {
+  await page.evaluate(async () => {
+    const { databases, secrets } = await lab.opening;
+    const db = await databases.open("one");
+    const rows = Array.from({ length: 5000 }, (_, n) => ["INSERT INTO t VALUES (?)", [n]]);
+    await db.commit([["CREATE TABLE t (n)"], ...rows]);
+    await secrets.set("pepper", "kept");
+  });
+
+  const second = await page.context().newPage();
+  await second.goto("/");
+  expect(await second.evaluate(() => lab.opening.catch(lab.codeOf))).toBe("otherTab");
+  await second.close();
+
+  await page.reload();
+  const origin = new URL(page.url()).origin;
+  await devTools.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: 8_000_000 });
+  const after = await page.evaluate(async () => {
+    const { databases, files, secrets } = await lab.opening;
+    const db = await databases.open("one");
+    const big = new Uint8Array(9_000_000);
+    const file = await lab.withOpen(files.create("a/b"), (f) => f.write(big)).catch(lab.codeOf);
+    const commit = await db.commit([["INSERT INTO t VALUES (?)", [big]]]).catch(lab.codeOf);
+    const [{ rows }] = await db.query("SELECT count(*) AS rows FROM t");
+    return { file, commit, rows, secret: await secrets.get("pepper") };
+  });
+  expect(after).toEqual({ file: "diskFull", commit: "diskFull", rows: 5000, secret: "kept" });
+});
+
+test("previews are upright in all eight orientations, and for a rotated video", async ({
+  device: { page },
+}) => {
+  const seen = await page.evaluate(async () => {
+    const { previews } = await lab.opening;
+    const look = async (bytes, mime) => {
+      const { jpeg, width, height } = await previews.render(lab.sourceOf(bytes), mime, 200);
+      return `${width}x${height} ${(await lab.quartersOf(jpeg)).join(" ")}`;
+    };
+    const photos = [1, 2, 3, 4, 5, 6, 7, 8].map(async (orientation) =>
+      look(await lab.makeJpeg(1203, 902, orientation), "image/jpeg"),
+    );
+    return Promise.all([...photos, look(await lab.makeVideo({ rotation: 90 }), "video/mp4")]);
+  });
+  expect(seen).toEqual([
+    "200x150 red green blue white",
+    "200x150 green red white blue",
+    "200x150 white blue green red",
+    "200x150 blue white red green",
+    "150x200 red blue green white",
+    "150x200 blue red white green",
+    "150x200 white green blue red",
+    "150x200 green white red blue",
+    "150x200 blue red white green",
+  ]);
+});
+
+test("the gallery lists media by content, is remembered, and stores no name", async ({
+  device,
+}) => {
+  const { page } = device;
+  const entries = await page.evaluate(async () => {
+    const photo = await lab.makeJpeg(64, 48);
+    for (const name of ["Trip/Day 1/Søren 🌋.JPG", "no ending", "odd.dat", ".bin/old.jpg"]) {
+      await lab.putInFolder(name, photo);
+    }
+    await lab.putInFolder("clip.mov.bak", await lab.makeVideo({}));
+    await lab.putInFolder("empty.jpg", new Uint8Array());
+    await lab.putInFolder("notes.txt", lab.fromText("Milk"));
+    await lab.putInFolder("paper.jpg", lab.fromText("%PDF-1.4"));
+    await lab.galleryPicker.requestAccess();
+    return (await Array.fromAsync(lab.galleryPicker.list())).flat();
+  });
+  expect(entries.map(({ name, isVideo }) => [name, isVideo]).sort()).toEqual([
+    ["Søren 🌋.JPG", false],
+    ["clip.mov.bak", true],
+    ["empty.jpg", false],
+    ["no ending", false],
+    ["odd.dat", false],
+  ]);
+  expect(findPlaintext(await device.stored(), ["Søren", "no ending"])).toEqual([]);
+
+  await page.reload();
+  const outcome = await page.evaluate(
+    async (entry) => {
+      const { gallery } = await lab.opening;
+      const name = (await gallery.describe(entry.id)).resources[0].name;
+      const drawn = (await lab.galleryPicker.thumbnail(entry)) !== null;
+      await gallery.remove([entry.id]);
+      return [await gallery.access(), name, drawn, await gallery.describe(entry.id)];
+    },
+    entries.find(({ name }) => name.startsWith("Søren")),
+  );
+  expect(outcome).toEqual(["full", "Søren 🌋.JPG", true, null]);
+
+  const withoutFolder = await page.evaluate(async ({ id }) => {
+    const root = await navigator.storage.getDirectory();
+    await root.removeEntry((await showDirectoryPicker()).name, { recursive: true });
+    return (await lab.opening).gallery.describe(id).catch(() => "doubt");
+  }, entries[0]);
+  expect(withoutFolder).toBe("doubt");
+});
+
+test("a large video seeks without being read whole, and is gone after the lock", async ({
+  device: { page },
+}) => {
+  const outcome = await page.evaluate(async () => {
+    const source = lab.sourceOf(await lab.makeVideo({ padding: 100_000_000 }));
+    let bytesRead = 0;
+    const read = (offset, length) => ((bytesRead += length), source.read(offset, length));
+    const large = await lab.mediaUrls.ofSource({ ...source, read }, "video/mp4", lab.never);
+    const small = lab.mediaUrls.ofBytes(await lab.makeJpeg(8, 8), "image/jpeg");
+    const video = Object.assign(document.createElement("video"), { src: large.uri });
+    await new Promise((onloadeddata, onerror) => Object.assign(video, { onloadeddata, onerror }));
+    await new Promise((onseeked) => Object.assign(video, { onseeked, currentTime: 7 }));
+    lab.mediaUrls.releaseAll();
+    const loads = ({ uri }) =>
+      fetch(uri).then(
+        ({ ok }) => ok,
+        () => false,
+      );
+    const after = [await loads(large), await loads(small)];
+    return { at: video.currentTime, partly: bytesRead < source.size / 2, after };
+  });
+  expect(outcome).toEqual({ at: 7, partly: true, after: [false, false] });
+});
+
+test("exports are exact, small or large, and overwrite nothing", async ({ device }) => {
+  const { page } = device;
+  for (const size of [1000, 40_000_001]) {
+    const downloading = page.waitForEvent("download");
+    const hash = await page.evaluate(async (length) => {
+      const { crypto } = await lab.opening;
+      const open = async () => lab.sourceOf(bytes);
+      const bytes = crypto.randomBytes(length);
+      const save = await lab.saveOut.toFiles(1);
+      await save([{ name: "l'été/日本.HEIC", mime: "image/heic", open }], lab.never);
+      return lab.hashSource(crypto, await open());
+    }, size);
+    const download = await downloading;
+    const saved = await readFile(await download.path());
+    expect(download.suggestedFilename()).toBe("l'été_日本.HEIC");
+    expect(createHash("sha256").update(saved).digest("hex")).toBe(hash);
+  }
+
+  await page.evaluate(async () => {
+    const file = (name) => ({ name, mime: "", open: async () => lab.sourceOf(lab.fromText(name)) });
+    const save = await lab.saveOut.toFiles(3);
+    await save([file("IMG.MOV")], lab.never);
+    await save([file("IMG.HEIC"), file("IMG.MOV")], lab.never);
+    await save([file("..")], lab.never);
+  });
+  expect(await device.galleryNames()).toEqual(["IMG (2).HEIC", "IMG (2).MOV", "IMG.MOV", "_"]);
+});
+
+test("motion arrives in g, with the screen up as +1", async ({ device }) => {
+  const nextZ = () =>
+    device.page.evaluate(async () => {
+      const { motion } = await lab.opening;
+      return new Promise((resolve) => motion.listen(({ z }) => resolve(Math.round(z))));
+    });
+  await expect.poll(nextZ).toBe(1);
+  await device.setMotion({ z: -1 });
+  await expect.poll(nextZ).toBe(-1);
+});
