@@ -54,7 +54,8 @@ test("previews are upright in all eight orientations, and for a rotated video", 
     const photos = [1, 2, 3, 4, 5, 6, 7, 8].map(async (orientation) =>
       look(await lab.makeJpeg(1203, 902, orientation), "image/jpeg"),
     );
-    return Promise.all([...photos, look(await lab.makeVideo({ rotation: 90 }), "video/mp4")]);
+    const video = await lab.makeVideo({ rotation: 90 });
+    return Promise.all([...photos, look(video, "video/mp4")]);
   });
   expect(seen).toEqual([
     "200x150 red green blue white",

@@ -13,6 +13,7 @@ export const errorCodes = [
   "badUsername",
   "biometricsChanged",
   "cancelled",
+  "cannotClean",
   "damaged",
   "deviceRevoked",
   "diskFull",

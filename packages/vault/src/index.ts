@@ -26,3 +26,5 @@ export * from "./documents/expiry.ts";
 export * from "./documents/pdf.ts";
 export * from "./documents/reminders.ts";
 export * from "./documents/share-in.ts";
+export { cleanFile } from "./clean/clean.ts";
+export { outgoingFiles, type SharedFile } from "./clean/outgoing.ts";

@@ -1,6 +1,7 @@
+import { BufferTarget, CanvasSource, Mp4OutputFormat, Output } from "mediabunny";
+
 // What the adapter tests reach from inside the browser, as `lab`.
 import * as core from "@photo-vault/core";
-import { BufferTarget, CanvasSource, Mp4OutputFormat, Output } from "mediabunny";
 
 import { galleryPicker } from "../../../apps/mobile/src/device/gallery-picker.web.ts";
 import { mediaUrls } from "../../../apps/mobile/src/device/media-url.web.ts";
@@ -25,7 +26,7 @@ async function quartersOf(jpeg) {
   context.drawImage(await createImageBitmap(new Blob([jpeg])), 0, 0, 20, 20);
   return [0, 1, 2, 3].map((at) => {
     const pixel = context.getImageData(5 + (at % 2) * 10, 5 + (at >> 1) * 10, 1, 1).data;
-    const code = [...pixel.slice(0, 3)].map((value) => (value > 127 ? "f" : "0")).join("");
+    const code = Array.from(pixel.slice(0, 3), (value) => (value > 127 ? "f" : "0")).join("");
     return Object.keys(colours).find((name) => colours[name] === `#${code}`);
   });
 }

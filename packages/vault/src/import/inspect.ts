@@ -1,8 +1,10 @@
-import { load } from "exifreader";
-import { fileTypeFromBuffer } from "file-type";
-import { Input, MP4, QTFF, StreamSource, WEBM } from "mediabunny";
-
+import { AppError } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
+
+import { withMedia } from "../media/input.ts";
+import { photoFacts } from "./inspect-photo.ts";
+import { wallTime, wallTimeAt } from "./inspect-time.ts";
+import { mimeOf } from "./inspect-type.ts";
 
 /** What a file's content says of itself. */
 export interface Facts {
@@ -15,58 +17,40 @@ export interface Facts {
   pairingId: string | null;
 }
 
-const HEAD_BYTES = 512 * 1024;
+const unknown = { width: null, height: null, durationMs: null, takenAt: null, pairingId: null };
 
-function wallTime(text: string | undefined): string | null {
-  const match = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/u.exec(text ?? "");
-  const time = match && `${match[1]}-${match[2]}-${match[3]}T${match[4]}`;
-  return time && !Number.isNaN(Date.parse(`${time}Z`)) ? time : null;
-}
-
-async function imageFacts(head: Uint8Array): Promise<Partial<Facts>> {
-  const tags = load(head.slice().buffer, { expanded: true });
-  const width = tags.file?.["Image Width"]?.value ?? null;
-  const height = tags.file?.["Image Height"]?.value ?? null;
-  const sideways = Number(tags.exif?.Orientation?.value) >= 5;
-  return {
-    width: sideways ? height : width,
-    height: sideways ? width : height,
-    takenAt: wallTime(tags.exif?.DateTimeOriginal?.description),
-  };
-}
-
-async function videoFacts(source: ByteSource): Promise<Partial<Facts>> {
-  const input = new Input({
-    formats: [MP4, QTFF, WEBM],
-    source: new StreamSource({
-      getSize: () => source.size,
-      read: (start, end) => source.read(start, end - start),
-    }),
+function recordingFacts(source: ByteSource, mime: string): Promise<Partial<Facts>> {
+  return withMedia(source, async (input) => {
+    const [video, audio] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
+    if (!video && !audio) return {};
+    const { raw = {}, creationTime } = await input.getMetadataTags();
+    const seconds = (await input.getDurationFromMetadata()) ?? (await input.computeDuration());
+    const pairingId = raw["com.apple.quicktime.content.identifier"];
+    return {
+      // A container's signature does not say whether it holds a picture.
+      mime: video ? mime : mime.replace("quicktime", "mp4").replace(/^video/u, "audio"),
+      width: (await video?.getDisplayWidth()) ?? null,
+      height: (await video?.getDisplayHeight()) ?? null,
+      durationMs: Math.round(seconds * 1000),
+      // The container's own time is in UTC, and changes when a file is exported.
+      takenAt:
+        wallTime(raw["com.apple.quicktime.creationdate"]) ??
+        wallTime(raw["©day"]) ??
+        (creationTime ? wallTimeAt(creationTime, raw["com.samsung.android.utc_offset"]) : null),
+      pairingId: typeof pairingId === "string" ? pairingId : null,
+    };
   });
-  const track = await input.getPrimaryVideoTrack();
-  const { raw } = await input.getMetadataTags();
-  return {
-    width: track?.displayWidth ?? null,
-    height: track?.displayHeight ?? null,
-    durationMs: Math.round((await input.computeDuration()) * 1000),
-    takenAt: wallTime(raw?.["com.apple.quicktime.creationdate"]?.toString()),
-  };
 }
 
 /** Metadata that cannot be parsed stays unknown: it is never a reason to refuse a file. */
 export async function inspect(source: ByteSource): Promise<Facts> {
-  const head = await source.read(0, HEAD_BYTES);
-  const type = await fileTypeFromBuffer(head).catch(() => undefined);
-  const mime = type?.mime ?? "application/octet-stream";
-  const reading = mime.startsWith("video/") ? videoFacts(source) : imageFacts(head);
-  const facts = await reading.catch(() => ({}));
-  return {
-    mime,
-    width: null,
-    height: null,
-    durationMs: null,
-    takenAt: null,
-    pairingId: null,
-    ...facts,
-  };
+  const mime = await mimeOf(source);
+  if (!/^(?:image|video|audio)\//u.test(mime)) return { mime, ...unknown };
+  const read = mime.startsWith("image/") ? photoFacts : recordingFacts;
+  const facts = await read(source, mime).catch((error: unknown) => {
+    // A read that failed says nothing of the file, and the facts are recorded only once.
+    if (error instanceof AppError) throw error;
+    return {};
+  });
+  return { mime, ...unknown, ...facts };
 }
