@@ -4,6 +4,9 @@ import { defineConfig } from "vitest/config";
 // Generous, so that a busy machine fails no test.
 const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
 
+// vitest-native sets off the first two. The engine's own work changes screens outside `act`.
+const noise = /resolves to two different files|^DrawerLayoutAndroid is|not wrapped in act/;
+
 /** Screens on React Native's own code. Navigation is real; what needs a native runtime is doubled. */
 const screensOn = (platform: "ios" | "android") => ({
   root: "apps/mobile",
@@ -34,8 +37,7 @@ const screensOn = (platform: "ios" | "android") => ({
 
 export default defineConfig({
   test: {
-    // vitest-native touches each of React Native's exports, which sets off these notices.
-    onConsoleLog: (log) => !/resolves to two different files|^DrawerLayoutAndroid is/.test(log),
+    onConsoleLog: (log) => !noise.test(log),
     expect: { requireAssertions: true },
     projects: [
       { test: { ...patience, name: "packages", include: ["packages/*/src/**/*.test.ts"] } },
