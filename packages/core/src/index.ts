@@ -10,6 +10,7 @@ export * from "./limits.ts";
 export * from "./sealed-file.ts";
 export * from "./wire/accounts.ts";
 export * from "./wire/blobs.ts";
+export * from "./wire/live.ts";
 export * from "./wire/plans.ts";
 export * from "./wire/records.ts";
 export * from "./wire/route.ts";

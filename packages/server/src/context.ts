@@ -1,5 +1,6 @@
 import type { BlobStore } from "./blobs/store.ts";
 import type { Db } from "./db/schema.ts";
+import type { Hub } from "./live/hub.ts";
 
 /** The signed-in device behind a request. */
 export interface Caller {
@@ -11,6 +12,7 @@ export interface Caller {
 export interface Context {
   db: Db;
   store: BlobStore;
+  hub: Hub;
   now(): number;
   /** Signs tokens. It is kept in the database, so every copy of the server has the same. */
   secret: string;
@@ -21,5 +23,7 @@ export interface Context {
   blobReaders: ((caller: Caller, blobId: string) => Promise<boolean>)[];
   /** Areas add their clean-ups. They run every minute, on any number of servers at once. */
   sweeps: (() => Promise<void>)[];
+  /** Areas add what deleting an account needs beyond `userColumn`'s cascade. It runs first. */
+  farewells: ((transaction: Db, userId: string) => Promise<void>)[];
   logFault(error: unknown): void;
 }

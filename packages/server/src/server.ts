@@ -1,4 +1,4 @@
-import { tierQuotas } from "@photo-vault/core";
+import { tierQuotas, vaultEvents } from "@photo-vault/core";
 import type { Tier } from "@photo-vault/core";
 
 import { serveDevices } from "./accounts/devices.ts";
@@ -12,6 +12,9 @@ import { createApp } from "./http/app.ts";
 import { Router } from "./http/router.ts";
 import { forgetOldAttempts } from "./http/throttle.ts";
 import { serveWebBuild } from "./http/web.ts";
+import { Hub } from "./live/hub.ts";
+import { connectInProcess, serveSockets } from "./live/sockets.ts";
+import type { Listener } from "./live/sockets.ts";
 import { logFault } from "./log.ts";
 import { loadSecret } from "./secrets.ts";
 import { openStorage } from "./storage.ts";
@@ -20,7 +23,7 @@ import { serveSync } from "./sync/routes.ts";
 
 const SWEEP_MS = 60_000;
 
-const areas = [serveAccounts, serveDevices, serveBlobs, serveSync];
+const areas = [serveAccounts, serveDevices, serveBlobs, serveSync, serveSockets];
 
 export interface ServerOptions extends StorageOptions {
   /** The address that devices use. Setting it ends local mode. */
@@ -41,12 +44,14 @@ export async function createServer(options: ServerOptions = {}) {
   const context: Context = {
     db,
     store,
+    hub: new Hub(),
     now: options.now ?? Date.now,
     secret: await loadSecret(db),
     local: options.publicUrl === undefined,
     freeQuotaBytes: options.freeQuotaBytes ?? tierQuotas.free,
     blobReaders: [],
     sweeps: [() => forgetOldAttempts(context)],
+    farewells: [],
     logFault,
   };
 
@@ -73,6 +78,8 @@ export async function createServer(options: ServerOptions = {}) {
     pieces,
     /** Runs the clean-ups that otherwise run every minute. */
     sweep,
+    connect: (token: string, listener: Listener) =>
+      connectInProcess(router, context, token, listener),
     async pieceKey(blobId: string, index: number): Promise<string> {
       const blob = await findBlob(db, blobId);
       if (!blob) throw new Error(`No blob has the id ${blobId}`);
@@ -83,6 +90,7 @@ export async function createServer(options: ServerOptions = {}) {
     },
     async setTier(userId: string, tier: Tier): Promise<void> {
       await updateUser(userId).set({ tier, tier_ends_at: null }).execute();
+      context.hub.send([userId], vaultEvents.planChanged, {});
     },
     /** Returns the address. Local mode listens on loopback, whatever `host` says. */
     listen: (port = 0, host = "127.0.0.1") =>

@@ -1,4 +1,5 @@
 export type * from "./account/api.ts";
+export * from "./account/live.ts";
 export * from "./account/server-link.ts";
 export * from "./account/sign-in.ts";
 export type * from "./cloud/cloud.ts";

@@ -1,6 +1,7 @@
 import type { SecretKey } from "@photo-vault/core";
 
 import type { Api } from "./account/api.ts";
+import type { Live } from "./account/live.ts";
 import type { Ports } from "./ports/index.ts";
 import type { Slot } from "./storage/slot.ts";
 
@@ -13,5 +14,5 @@ export interface Session {
   key: SecretKey;
   signal: AbortSignal;
   /** Present exactly when `kind` is "account". */
-  account?: { userId: string; username: string; api: Api };
+  account?: { userId: string; username: string; api: Api; live: Live };
 }

@@ -17,6 +17,7 @@ import { translated } from "./phone/native-errors";
 import { previews } from "./previews";
 import { secrets } from "./secrets";
 import { settings } from "./settings";
+import { sockets } from "./sockets";
 
 export async function openPorts(): Promise<Ports> {
   const platform = Platform.OS === "ios" ? "ios" : "android";
@@ -37,5 +38,6 @@ export async function openPorts(): Promise<Ports> {
     previews,
     secrets,
     settings,
+    sockets,
   };
 }

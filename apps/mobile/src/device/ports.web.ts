@@ -10,6 +10,7 @@ import { network } from "./network.web";
 import { previews } from "./previews.web";
 import { openSecrets } from "./secrets.web";
 import { settings } from "./settings";
+import { sockets } from "./sockets";
 
 // In order: each browser also claims to be those after it.
 const browsers = { Edg: "Edge", Firefox: "Firefox", Chrome: "Chrome", Safari: "Safari" };
@@ -34,5 +35,6 @@ export async function openPorts(): Promise<Ports> {
     previews,
     secrets: await openSecrets(databases),
     settings,
+    sockets,
   };
 }

@@ -43,10 +43,12 @@ export function serveDevices(router: Router, context: Context): void {
       .where("user_id", "=", caller.userId)
       .executeTakeFirstOrThrow();
     if (numUpdatedRows === 0n) throw new AppError("notFound");
+    context.hub.drop([id]);
   });
 
   router.handle(accountRoutes.signOut, async (_input, { deviceId }) => {
     await db.deleteFrom("devices").where("id", "=", deviceId).execute();
+    context.hub.drop([deviceId]);
   });
 }
 

@@ -69,7 +69,7 @@ export function serveAccounts(router: Router, context: Context): void {
   router.open(accountRoutes.signIn, async ({ email, password, device }, address) => {
     await throttle(context, "signIn", address);
     await throttle(context, "password", email);
-    return db.transaction().execute(async (transaction) => {
+    const entry = await db.transaction().execute(async (transaction) => {
       const found = await findUser(transaction, "email", email);
       // Under the lock, a password that is being changed cannot let one more device in.
       const user = found && (await lockUser(transaction, found.id));
@@ -78,6 +78,8 @@ export function serveAccounts(router: Router, context: Context): void {
       }
       return enter(context, transaction, user, device);
     });
+    context.hub.drop([entry.deviceId]);
+    return entry;
   });
 
   router.open(accountRoutes.refresh, ({ refreshToken }) => refreshTokens(context, refreshToken));

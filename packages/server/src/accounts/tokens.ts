@@ -50,8 +50,8 @@ function accessToken(context: Context, device: { id: string; session: string }, 
   return `${claim}.${sign(context.secret, "access", `${claim}.${device.session}`)}`;
 }
 
-/** Looks the device up on every call, so a sign-out takes effect at once. */
-export async function authenticate(context: Context, token: string): Promise<Caller> {
+/** Looks the device up every time, so a sign-out takes effect at once. A socket outlives its token. */
+export async function authenticate(context: Context, token: string, onOpenSocket = false) {
   const device = await deviceNamedBy(context.db, token);
   const endsAt = Number(token.split(".")[1]);
   if (!device || !isSame(token, accessToken(context, device, endsAt))) {
@@ -59,7 +59,7 @@ export async function authenticate(context: Context, token: string): Promise<Cal
   }
   const caller = callerOf(device);
   const now = context.now();
-  if (endsAt <= now) throw new AppError("signInNeeded");
+  if (endsAt <= now && !onOpenSocket) throw new AppError("signInNeeded");
   if (now - device.last_seen_at >= SEEN_STEP_MS) {
     const seen = context.db.updateTable("devices").set({ last_seen_at: now });
     await seen.where("id", "=", device.id).execute();

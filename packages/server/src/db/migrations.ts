@@ -1,5 +1,6 @@
 import { Migrator } from "kysely/migration";
 
+import { blockMigrations } from "../accounts/blocks.ts";
 import { accountMigrations } from "../accounts/tables.ts";
 import { blobMigrations } from "../blobs/tables.ts";
 import { syncMigrations } from "../sync/tables.ts";
@@ -10,6 +11,7 @@ const migrations = {
   ...accountMigrations,
   ...blobMigrations,
   ...syncMigrations,
+  ...blockMigrations,
 };
 
 export async function migrate(db: Db): Promise<void> {

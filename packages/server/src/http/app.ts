@@ -45,8 +45,9 @@ const directives = {
   frameAncestors: [self],
 };
 
-/** False for whatever came through a proxy, or from a page whose own name points at loopback. */
-function isAddressedToLoopback(headers: IncomingHttpHeaders): boolean {
+/** Local mode refuses whatever came through a proxy, or from a page whose own name points at loopback. */
+export function isAllowedIn(context: Context, headers: IncomingHttpHeaders): boolean {
+  if (!context.local) return true;
   const proxied = Object.keys(headers).some((name) =>
     /^(?:forwarded|via|x-forwarded-.*|x-real-ip)$/u.test(name),
   );
@@ -67,7 +68,7 @@ export async function createApp(context: Context, proxyHops: number): Promise<Fa
   app.removeContentTypeParser("text/plain");
 
   app.addHook("onRequest", async (request, reply) => {
-    if (context.local && !isAddressedToLoopback(request.headers)) throw new AppError("forbidden");
+    if (!isAllowedIn(context, request.headers)) throw new AppError("forbidden");
     if (request.url.startsWith("/api/")) reply.header("cache-control", "no-store");
   });
   app.setNotFoundHandler(() => {

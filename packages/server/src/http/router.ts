@@ -1,8 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { z } from "zod";
 
-import { parseInput } from "@photo-vault/core";
-import type { Route } from "@photo-vault/core";
+import { AppError, parseInput } from "@photo-vault/core";
+import type { LiveCall, Route } from "@photo-vault/core";
 
 import { authenticate } from "../accounts/tokens.ts";
 import type { Caller, Context } from "../context.ts";
@@ -17,10 +17,23 @@ type Handler<Input extends z.ZodType, Reply extends z.ZodType, Who> = (
   who: Who,
 ) => Answer<Reply>;
 
+async function run<Input extends z.ZodType, Reply extends z.ZodType, Who>(
+  contract: { input: Input; reply: Reply },
+  handler: Handler<Input, Reply, Who>,
+  body: unknown,
+  who: Who,
+) {
+  const reply = await handler(parseInput(contract.input, body), who);
+  // Parsing drops every field that the contract does not name, so a row cannot leak.
+  return contract.reply.parse(reply ?? {});
+}
+
 /** Binds the routes that core declares. Handlers get checked input and refuse with an `AppError`. */
 export class Router {
   readonly app: FastifyInstance;
   readonly #context: Context;
+  /** The socket events, by name. */
+  readonly calls = new Map<string, (payload: unknown, caller: Caller) => Promise<unknown>>();
 
   constructor(app: FastifyInstance, context: Context) {
     this.app = app;
@@ -49,16 +62,35 @@ export class Router {
     this.#post(route, async (request) => request.ip, handler);
   }
 
+  /** A socket event from a signed-in device. */
+  listen<Input extends z.ZodType, Reply extends z.ZodType>(
+    call: LiveCall<Input, Reply>,
+    handler: Handler<Input, Reply, Caller>,
+  ): void {
+    this.calls.set(call.event, (payload, caller) => run(call, handler, payload, caller));
+  }
+
+  /** What a socket's event is acknowledged with. It never throws. */
+  async answer(token: string, event: string, payload: unknown) {
+    try {
+      const caller = await authenticate(this.#context, token, true);
+      const call = this.calls.get(event);
+      if (!call) throw new AppError("notFound");
+      return { reply: await call(payload, caller) };
+    } catch (error) {
+      if (error instanceof AppError) return { error: error.code };
+      this.#context.logFault(error);
+      return { error: "serverFault" };
+    }
+  }
+
   #post<Input extends z.ZodType, Reply extends z.ZodType, Who>(
     route: Route<Input, Reply>,
     identify: (request: FastifyRequest) => Promise<Who>,
     handler: Handler<Input, Reply, Who>,
   ): void {
-    this.app.post(route.path, async (request) => {
-      const who = await identify(request);
-      const reply = await handler(parseInput(route.input, request.body), who);
-      // Parsing drops every field that the contract does not name, so a row cannot leak.
-      return route.reply.parse(reply ?? {});
-    });
+    this.app.post(route.path, async (request) =>
+      run(route, handler, request.body, await identify(request)),
+    );
   }
 }

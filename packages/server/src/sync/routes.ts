@@ -1,4 +1,4 @@
-import { recordRoutes } from "@photo-vault/core";
+import { recordRoutes, vaultEvents } from "@photo-vault/core";
 
 import { removeDoomed } from "../blobs/deletion.ts";
 import type { Context } from "../context.ts";
@@ -7,8 +7,11 @@ import { readFeed } from "./feed.ts";
 import { confirmRecords, pushChanges } from "./records.ts";
 
 export function serveSync(router: Router, context: Context): void {
-  router.handle(recordRoutes.push, async ({ changes }, { userId }) => {
+  router.handle(recordRoutes.push, async ({ changes }, { userId, deviceId }) => {
     const results = await pushChanges(context, userId, changes);
+    if (results.some((result) => result.outcome === "accepted")) {
+      context.hub.send([userId], vaultEvents.recordsChanged, {}, deviceId);
+    }
     if (changes.some((change) => change.sealed === null)) await removeDoomed(context);
     return { results };
   });

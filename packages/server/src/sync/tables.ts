@@ -1,5 +1,7 @@
 import type { Migration } from "kysely/migration";
 
+import { userColumn } from "../db/columns.ts";
+
 export interface SyncTables {
   /** `position` is the record's place in its account's change feed. */
   records: {
@@ -19,9 +21,7 @@ export const syncMigrations: Record<string, Migration> = {
       const ownedTable = (name: string) =>
         schema
           .createTable(name)
-          .addColumn("user_id", "text", (column) =>
-            column.notNull().references("users.id").onDelete("cascade"),
-          )
+          .addColumn("user_id", "text", userColumn)
           .addColumn("position", "bigint", (column) => column.notNull());
 
       await ownedTable("records")

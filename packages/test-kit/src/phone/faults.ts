@@ -11,7 +11,12 @@ const immediate = new Set([
   "crypto.randomBytes",
   "crypto.createSha256",
 ]);
-const subscribing = new Set(["clock.after", "motion.listen", "network.onReconnect"]);
+const subscribing = new Set([
+  "clock.after",
+  "motion.listen",
+  "network.onReconnect",
+  "sockets.open",
+]);
 /** The calls that return a handle, and the name under which its own calls are counted. */
 const handles: Record<string, string> = {
   "databases.open": "db",

@@ -1,6 +1,8 @@
 import { AppError, stopIfAborted } from "@photo-vault/core";
 import type { HttpRequest, Network } from "@photo-vault/vault";
 
+import { SimulatedSockets } from "./sockets.ts";
+
 export type HttpReply = Awaited<ReturnType<Network["send"]>>;
 export type HttpHandler = (request: HttpRequest) => Promise<HttpReply>;
 
@@ -27,9 +29,11 @@ export class SimulatedNetwork {
   readonly log: string[] = [];
   readonly listeners = new Set<() => void>();
   #online = true;
+  readonly sockets = new SimulatedSockets(() => this.#online);
 
   goOffline(): void {
     this.#online = false;
+    this.sockets.cut();
   }
 
   goOnline(): void {

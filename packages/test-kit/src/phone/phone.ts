@@ -1,3 +1,4 @@
+import type { Server } from "@photo-vault/server";
 import type { Ports } from "@photo-vault/vault";
 
 import { quickCrypto } from "../node/crypto.ts";
@@ -17,7 +18,7 @@ export const platforms = ["ios", "android"] as const;
 export interface PhoneOptions {
   platform?: Ports["device"]["platform"];
   name?: string;
-  server?: { handle: HttpHandler };
+  server?: { handle: HttpHandler; connect?: Server["connect"] };
   /** Take the place of the simulated ones. */
   ports?: Partial<Ports>;
 }
@@ -39,6 +40,7 @@ export class Phone {
   constructor({ platform = "ios", name = "Test phone", server, ports }: PhoneOptions = {}) {
     this.gallery = new SimulatedGallery(platform);
     this.network.handler = server?.handle;
+    this.network.sockets.connect = server?.connect;
     const { now, monotonic, after } = this.clock;
     this.#hardware = {
       device: { platform, name },
@@ -52,6 +54,7 @@ export class Phone {
       previews: this.previews.port,
       secrets: this.keychain.port,
       settings: keyValueOver(this.settings),
+      sockets: this.network.sockets.port,
       ...ports,
     };
     this.process = new AppProcess(this.#hardware);

@@ -1,6 +1,7 @@
 import { AppError } from "@photo-vault/core";
 import type { SecretKey } from "@photo-vault/core";
 
+import { Live } from "../account/live.ts";
 import { openVault } from "../open-vault.ts";
 import type { Session } from "../session.ts";
 import { keyringFacts } from "./context.ts";
@@ -54,10 +55,15 @@ export class Door {
   }
 
   async openReal(deviceKey: SecretKey, signal: AbortSignal): Promise<void> {
-    const { keyring, link } = this.#context;
+    const { ports, keyring, link } = this.#context;
     const { vaultKey, profile, hasDecoy } = await keyring.holdings(this.hold(deviceKey, signal));
     const { slots } = keyring.ring;
-    const account = profile && { userId: profile.id, username: profile.username, api: link };
+    const account = profile && {
+      userId: profile.id,
+      username: profile.username,
+      api: link,
+      live: new Live(ports, link, signal),
+    };
     const opened = await this.#start(slots.main, {
       kind: account ? "account" : "demo",
       key: keyring.keyOf(vaultKey),

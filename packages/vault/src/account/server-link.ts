@@ -98,9 +98,9 @@ export class ServerLink implements Api {
     return bodyOf(await this.#sendAs({ method: "GET", path, headers: {}, signal }));
   }
 
-  /** The current access token, for a socket's handshake. Any account call renews an expired one. */
-  accessToken(): string {
-    return this.#current().accessToken;
+  /** What a socket's handshake needs, while signed in. Any account call renews an expired token. */
+  access(): Omit<Held, "refreshToken"> | null {
+    return this.status.getState().standing === "signedIn" ? this.#held : null;
   }
 
   /** Lets the server list a device that signs in again only once. */

@@ -8,6 +8,7 @@ import type { Secrets, Settings } from "./key-value.ts";
 import type { Motion } from "./motion.ts";
 import type { Network } from "./network.ts";
 import type { Previews } from "./previews.ts";
+import type { Sockets } from "./sockets.ts";
 
 export type * from "./clock.ts";
 export type * from "./database.ts";
@@ -17,6 +18,7 @@ export type * from "./key-value.ts";
 export type * from "./motion.ts";
 export type * from "./network.ts";
 export type * from "./previews.ts";
+export type * from "./sockets.ts";
 
 /** All that the engine knows of a device. Adapters translate, throw `AppError`s, and decide nothing. */
 export interface Ports {
@@ -30,5 +32,6 @@ export interface Ports {
   network: Network;
   previews: Previews;
   secrets: Secrets;
+  sockets: Sockets;
   settings: Settings;
 }
