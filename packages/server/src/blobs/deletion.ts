@@ -35,14 +35,21 @@ export async function removeDoomed({ db, store, logFault }: Context): Promise<vo
   }
 }
 
+const expired = (context: Context, db: Db) =>
+  db.selectFrom("blobs").where("expires_at", "<=", context.now());
+
+export async function deleteExpiredBlobs(context: Context, transaction: Db, ownerId: string) {
+  const query = expired(context, transaction).select("id").where("owner_id", "=", ownerId);
+  const ids = (await query.limit(BATCH).execute()).map((blob) => blob.id);
+  await deleteUnheldBlobs(transaction, ids);
+}
+
 export async function expireAbandonedBlobs(context: Context): Promise<void> {
-  const expired = (db: Db) => db.selectFrom("blobs").where("expires_at", "<=", context.now());
-  for (const { owner_id } of await expired(context.db).select("owner_id").distinct().execute()) {
+  const owners = await expired(context, context.db).select("owner_id").distinct().execute();
+  for (const { owner_id } of owners) {
     await context.db.transaction().execute(async (transaction) => {
       await lockUser(transaction, owner_id);
-      const query = expired(transaction).select("id").where("owner_id", "=", owner_id);
-      const ids = (await query.limit(BATCH).execute()).map((blob) => blob.id);
-      await deleteUnheldBlobs(transaction, ids);
+      await deleteExpiredBlobs(context, transaction, owner_id);
     });
   }
 }

@@ -1,7 +1,6 @@
-import type { Context } from "../context.ts";
 import type { Db } from "../db/schema.ts";
 import { deleteUnheldBlobs } from "./deletion.ts";
-import { ABANDONED_MS, findBlob, missingPieces } from "./pieces.ts";
+import { findBlob, missingPieces } from "./pieces.ts";
 
 // A holder is a name such as "message/<id>". Lock the blobs' owner before changing a hold.
 
@@ -17,10 +16,9 @@ export function heldBlobs(db: Db, holder: string) {
 
 /**
  * Makes `blobIds` what the holder holds. Changes nothing and returns false unless each is the
- * owner's, whole, and paid for by quota (or `free` allows it not to be).
+ * owner's, whole, and paid for by quota (or `free` allows it not to be). What it held before expires.
  */
 export async function holdBlobs(
-  context: Context,
   transaction: Db,
   hold: { holder: string; ownerId: string; blobIds: readonly string[]; free?: boolean },
 ): Promise<boolean> {
@@ -43,18 +41,18 @@ export async function holdBlobs(
       .execute();
   }
   const dropped = before.filter((id) => !blobIds.includes(id));
-  await dropHolds(transaction, holder, dropped, context.now() + ABANDONED_MS);
+  await dropHolds(transaction, holder, dropped);
   return true;
 }
 
 /** Deletes the holder's blobs, except those that another holds. Call `removeDoomed` after the commit. */
 export async function releaseBlobs(transaction: Db, holder: string): Promise<void> {
   const ids = (await heldBlobs(transaction, holder)).map((blob) => blob.id);
-  await dropHolds(transaction, holder, ids, 0);
+  await dropHolds(transaction, holder, ids);
   await deleteUnheldBlobs(transaction, ids);
 }
 
-async function dropHolds(transaction: Db, holder: string, ids: string[], expiresAt: number) {
+async function dropHolds(transaction: Db, holder: string, ids: string[]) {
   if (ids.length === 0) return;
   await transaction
     .deleteFrom("blob_holds")
@@ -67,7 +65,7 @@ async function dropHolds(transaction: Db, holder: string, ids: string[], expires
     .where("blob_id", "in", ids);
   await transaction
     .updateTable("blobs")
-    .set({ expires_at: expiresAt })
+    .set({ expires_at: 0 })
     .where("id", "in", ids)
     .where("id", "not in", stillHeld)
     .execute();

@@ -32,7 +32,11 @@ export const blobMigrations: Record<string, Migration> = {
         .addColumn("storage_key", "text", (column) => column.notNull())
         .addColumn("expires_at", "bigint")
         .execute();
-      await schema.createIndex("blobs_by_owner").on("blobs").column("owner_id").execute();
+      await schema
+        .createIndex("blobs_by_owner")
+        .on("blobs")
+        .columns(["owner_id", "expires_at"])
+        .execute();
       await schema.createIndex("blobs_by_expiry").on("blobs").column("expires_at").execute();
       await schema
         .createTable("pieces")

@@ -5,6 +5,7 @@ import type { recordRoutes, ServerRecord } from "@photo-vault/core";
 
 import { lockUser } from "../accounts/users.ts";
 import { usageOf } from "../billing/plan.ts";
+import { deleteExpiredBlobs } from "../blobs/deletion.ts";
 import { heldBlobs, holdBlobs, releaseBlobs } from "../blobs/holds.ts";
 import { hashPiece, pieceIndexes } from "../blobs/pieces.ts";
 import type { Context } from "../context.ts";
@@ -50,7 +51,7 @@ export function pushChanges(context: Context, userId: string, changes: Change[])
       const holder = holderOf(userId, id);
       if (sealed === null) {
         await releaseBlobs(transaction, holder);
-      } else if (!(await holdBlobs(context, transaction, { holder, ownerId: userId, blobIds }))) {
+      } else if (!(await holdBlobs(transaction, { holder, ownerId: userId, blobIds }))) {
         return { id, outcome: "blobsMissing", record: before };
       }
       const record = { id, version: baseVersion + 1, sealed };
@@ -62,6 +63,9 @@ export function pushChanges(context: Context, userId: string, changes: Change[])
     const results: Result[] = [];
     for (const change of changes) results.push(await apply(change));
     if (accepted.size === 0) return results;
+
+    // Only now, since a later change in the batch may name a blob that an earlier one let go.
+    await deleteExpiredBlobs(context, transaction, userId);
 
     const recordBytes = user.record_bytes + grown;
     if (grown > 0 && recordBytes > recordAllowance(usageOf(context, user).quotaBytes)) {

@@ -12,7 +12,7 @@ export function serveSync(router: Router, context: Context): void {
     if (results.some((result) => result.outcome === "accepted")) {
       context.hub.send([userId], vaultEvents.recordsChanged, {}, deviceId);
     }
-    if (changes.some((change) => change.sealed === null)) await removeDoomed(context);
+    await removeDoomed(context);
     return { results };
   });
 

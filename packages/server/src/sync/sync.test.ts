@@ -63,6 +63,19 @@ test("a blob goes with the last record that names it", async () => {
   expect((await pull(ada)).records.map((record) => record.sealed)).toEqual([null, null]);
 });
 
+test("a blob that a record stops naming is freed, unless the same push names it elsewhere", async () => {
+  const ada = await (await startServer()).signUp("ada");
+  const [moved, dropped] = [await ada.upload(randomBytes(10)), await ada.upload(randomBytes(200))];
+  const [one, other] = newChanges(2);
+  await ada.push(one.id, 0, base64(), [moved, dropped]);
+  const changes = [
+    { ...one, baseVersion: 1 },
+    { ...other, blobIds: [moved] },
+  ];
+  await ada.call(recordRoutes.push, { changes });
+  expect(await ada.usedBytes()).toBe(10);
+});
+
 test("a reader that follows the feed during parallel pushes misses nothing", async () => {
   const ada = await (await startServer()).signUp("ada");
   const batches = [500, 1, 499, 3, 200, 40].map(newChanges);
