@@ -1,0 +1,10 @@
+export type { Contract } from "./check.ts";
+export * from "./clock.ts";
+export * from "./crypto.ts";
+export * from "./databases.ts";
+export * from "./files.ts";
+export * from "./gallery.ts";
+export * from "./key-value.ts";
+export * from "./motion.ts";
+export * from "./network.ts";
+export * from "./previews.ts";
