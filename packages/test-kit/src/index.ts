@@ -9,3 +9,4 @@ export * from "./phone/clock.ts";
 export type * from "./phone/gallery.ts";
 export * from "./phone/network.ts";
 export * from "./phone/phone.ts";
+export * from "./node/echo-server.ts";

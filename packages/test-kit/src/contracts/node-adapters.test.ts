@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+
 import { describe, onTestFinished } from "vitest";
 
 import { makeJpeg, nodePorts, Phone, platforms, startEchoServer, tempFolder } from "../index.ts";
