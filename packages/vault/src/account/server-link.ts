@@ -73,7 +73,8 @@ export class ServerLink implements Api {
   async setAddress(text: string): Promise<void> {
     const address = parseAddress(text, this.#development);
     await this.ports.settings.set(ADDRESS_KEY, address);
-    this.status.setState({ address });
+    const standing = this.#held?.address === address ? "signedIn" : "signInNeeded";
+    this.status.setState(this.#held ? { address, standing } : { address });
   }
 
   async call<Input extends z.ZodType, Output extends z.ZodType>(
