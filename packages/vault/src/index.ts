@@ -29,3 +29,6 @@ export * from "./documents/reminders.ts";
 export * from "./documents/share-in.ts";
 export { cleanFile } from "./clean/clean.ts";
 export { outgoingFiles, type SharedFile } from "./clean/outgoing.ts";
+export * from "./library/export.ts";
+export * from "./library/overview.ts";
+export * from "./library/watch.ts";

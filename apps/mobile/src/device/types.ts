@@ -5,8 +5,10 @@ import type {
   GalleryAccess,
   GalleryPick,
   IncomingFile,
-  PartRole,
+  Destination,
 } from "@photo-vault/vault";
+
+export type { Destination, OutgoingFile } from "@photo-vault/vault";
 
 export interface GalleryEntry extends GalleryPick {
   isVideo: boolean;
@@ -45,17 +47,6 @@ export interface MediaUrls {
   /** For the lock. */
   releaseAll(): void;
 }
-
-export interface OutgoingFile {
-  /** The user's own text: adapters make it safe as a file name. */
-  name: string;
-  mime: string;
-  role: PartRole;
-  open(): Promise<ByteSource>;
-}
-
-/** Takes one item's files at a time, so that a Live Photo stays a pair. Overwrites nothing. */
-export type Destination = (files: readonly OutgoingFile[], signal: AbortSignal) => Promise<void>;
 
 export interface SaveOut {
   /** Null where the device has no gallery to save to. */

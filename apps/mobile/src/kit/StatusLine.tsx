@@ -1,8 +1,11 @@
+import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
 import { radius, size, space } from "@photo-vault/design";
 
 import { Button } from "./Button";
+import { useTranslation } from "./i18n";
+import { IconButton } from "./IconButton";
 import { ProgressBar } from "./ProgressBar";
 import { clearStatus, useStatus } from "./status";
 import { Text } from "./Text";
@@ -12,9 +15,10 @@ import { useFocused } from "./use-focused";
 /** Sits at the bottom of its parent. `Screen` has one; only a screen built without it needs this. */
 export function StatusLine() {
   const styles = useStyles();
+  const { t } = useTranslation();
   const status = useStatus((state) => state.status);
   if (!useFocused() || !status) return null;
-  const { text, action, progress, failed } = status;
+  const { text, action, progress, failed, sticky } = status;
   return (
     <View pointerEvents="box-none" style={styles.place}>
       <View testID="status-line" role="alert" style={styles.line}>
@@ -31,6 +35,9 @@ export function StatusLine() {
               return action.onPress();
             }}
           />
+        )}
+        {sticky && (
+          <IconButton icon={X} tone="secondary" label={t("close")} onPress={clearStatus} />
         )}
       </View>
     </View>

@@ -12,6 +12,8 @@ interface Status {
   /** From 0 to 1. A line with progress stays until it is replaced. */
   progress?: number;
   failed?: boolean;
+  /** Stays until it is closed, for the result of long work that nobody may have watched. */
+  sticky?: boolean;
 }
 
 export const useStatus = create<{ status: Status | null }>(() => ({ status: null }));
@@ -32,7 +34,7 @@ export function showStatus(
   const action = undo && { label: i18n.t("undo"), onPress: undo };
   useStatus.setState({ status: { text, action, ...rest } });
   if (rest.progress !== undefined) return;
-  timer = setTimeout(clearStatus, motion.statusMs);
+  if (!rest.sticky) timer = setTimeout(clearStatus, motion.statusMs);
   AccessibilityInfo.announceForAccessibility(text);
 }
 

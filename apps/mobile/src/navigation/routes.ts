@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ItemQuery } from "@photo-vault/vault";
+
 export type TabRoutes = {
   Vault: undefined;
   Documents: undefined;
@@ -11,6 +13,10 @@ export type TabRoutes = {
 /** Every screen of an open vault, with its parameters. Each has a line in shell/screens.ts. */
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Album: { albumId: string };
+  /** With a query, swiping goes through its items. */
+  Viewer: { itemId: string; query?: ItemQuery };
+  Trash: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

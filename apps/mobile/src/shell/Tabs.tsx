@@ -15,8 +15,10 @@ type TabName = keyof TabRoutes;
 const icons = { Vault: Images, Documents: FileText, Chats: MessageCircle, Settings };
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-function InsetTabBar({ state, navigation }: BottomTabBarProps) {
+function InsetTabBar({ state, navigation, descriptors }: BottomTabBarProps) {
   const { t } = useTranslation("shell");
+  // A screen gives the bar a style only to hide it, while its selection's actions take the place.
+  if (descriptors[state.routes[state.index]?.key ?? ""]?.options.tabBarStyle) return null;
   const tabs = state.routes.map(({ name }, index) => ({
     label: t(`tabs.${name as TabName}`),
     icon: icons[name as TabName],

@@ -2,6 +2,10 @@ import type { NativeStackNavigationOptions } from "@react-navigation/native-stac
 import type { ComponentType } from "react";
 
 import { SettingsScreen } from "../features/settings/SettingsScreen";
+import { AlbumScreen } from "../features/vault/AlbumScreen";
+import { TrashScreen } from "../features/vault/TrashScreen";
+import { VaultScreen } from "../features/vault/VaultScreen";
+import { ViewerScreen } from "../features/viewer/ViewerScreen";
 import type { Routes, ScreenProps, TabRoutes } from "../navigation/routes";
 
 export type StackRoute = Exclude<keyof Routes, "Tabs">;
@@ -12,8 +16,14 @@ interface StackScreen<Name extends StackRoute> {
   options?: NativeStackNavigationOptions;
 }
 
-export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {};
+export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
+  Album: { load: () => AlbumScreen },
+  // The back swipe would take the viewer's own swipes.
+  Viewer: { load: () => ViewerScreen, options: { animation: "fade", gestureEnabled: false } },
+  Trash: { load: () => TrashScreen },
+};
 
 export const tabScreens: { [Name in keyof TabRoutes]?: () => ComponentType } = {
+  Vault: () => VaultScreen,
   Settings: () => SettingsScreen,
 };

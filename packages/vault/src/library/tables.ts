@@ -19,6 +19,7 @@ export const libraryTables: Migrations = [
        sealed BLOB NOT NULL)`,
     "CREATE INDEX records_by_album ON records (album_id, sort_time, id) WHERE deleted_at IS NULL",
     "CREATE INDEX records_by_type ON records (type, sort_time, id) WHERE deleted_at IS NULL",
+    "CREATE INDEX records_held ON records (sync_hold) WHERE sync_hold IS NOT NULL",
     "CREATE INDEX records_favourite ON records (sort_time, id) WHERE favourite = 1",
     "CREATE INDEX records_trashed ON records (deleted_at) WHERE deleted_at IS NOT NULL",
     "CREATE INDEX records_expiring ON records (id) WHERE has_expiry = 1",

@@ -1,17 +1,17 @@
 import { PortalProvider } from "@gorhom/portal";
-import { useEffect } from "react";
+import { useLayoutEffect } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { clearStatus } from "../status";
-import { useQuestion } from "./dialogs";
+import { useQuestions } from "./dialogs";
 
-function OpenQuestion() {
-  return useQuestion((state) => state.open?.view);
+function OpenQuestions() {
+  return useQuestions((state) => state.open).map(({ view }) => view);
 }
 
 function dismissAll() {
-  useQuestion.getState().open?.dismiss();
+  for (const question of useQuestions.getState().open) question.dismiss();
   clearStatus();
 }
 
@@ -20,12 +20,16 @@ function dismissAll() {
  * each sheet, answers an open question with no, and clears the status line.
  */
 export function Overlays({ children }: { children: ReactNode }) {
-  useEffect(() => dismissAll, []);
+  useLayoutEffect(() => {
+    // Work that ends just after a lock may still ask or report. The next vault must not see that.
+    dismissAll();
+    return dismissAll;
+  }, []);
   return (
     <View style={{ flex: 1 }}>
       <PortalProvider>
         <View style={{ flex: 1 }}>{children}</View>
-        <OpenQuestion />
+        <OpenQuestions />
       </PortalProvider>
     </View>
   );

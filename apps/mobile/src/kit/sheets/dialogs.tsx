@@ -12,23 +12,26 @@ import { Text } from "../Text";
 import { useAction } from "../use-action";
 import { Sheet } from "./Sheet";
 
-export const useQuestion = create<{ open: { view: ReactNode; dismiss: () => void } | null }>(
-  () => ({ open: null }),
-);
+interface Question {
+  view: ReactNode;
+  dismiss: () => void;
+}
+
+/** The last is on top. */
+export const useQuestions = create<{ open: Question[] }>(() => ({ open: [] }));
 
 let asked = 0;
 
-/** Shows one question at a time. Closing it, a lock or the next question answers null. */
-function ask<Answer>(render: (answer: (value: Answer | null) => void) => ReactNode) {
-  useQuestion.getState().open?.dismiss();
+/** Shows a question above the screens until it is answered. Closing it or a lock answers null. */
+export function ask<Answer>(render: (answer: (value: Answer | null) => void) => ReactNode) {
   return new Promise<Answer | null>((resolve) => {
     const answer = (value: Answer | null) => {
-      if (useQuestion.getState().open === open) useQuestion.setState({ open: null });
+      useQuestions.setState(({ open }) => ({ open: open.filter((other) => other !== question) }));
       resolve(value);
     };
     const view = <Fragment key={++asked}>{render(answer)}</Fragment>;
-    const open = { view, dismiss: () => answer(null) };
-    useQuestion.setState({ open });
+    const question = { view, dismiss: () => answer(null) };
+    useQuestions.setState(({ open }) => ({ open: [...open, question] }));
   });
 }
 

@@ -5,10 +5,14 @@ import errors from "./errors.json";
 import lock from "./lock.json";
 import settings from "./settings.json";
 import shell from "./shell.json";
+import vault from "./vault.json";
+import viewer from "./viewer.json";
 import welcome from "./welcome.json";
 
 export const en = {
   common,
+  vault,
+  viewer,
   welcome,
   lock,
   shell,

@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useEffect } from "react";
+import type { ReactElement, ReactNode } from "react";
+
+import { Chips, Empty, errorText, IconButton, Screen, useTranslation } from "../../kit";
+import { ItemActionBar, ItemGrid, useItemList } from "../../session/library";
+import { filterNames, filters } from "./filters";
+import type { Filter } from "./filters";
+import { useSelection } from "./use-selection";
+
+interface FilterProps {
+  filter: Filter;
+  onFilter: (filter: Filter) => void;
+  /** What the unfiltered view is called. */
+  allLabel: string;
+}
+
+export function FilterChips({ filter, onFilter, allLabel }: FilterProps) {
+  const { t } = useTranslation("vault");
+  const options = filterNames.map((value) => ({
+    value,
+    label: value === "all" ? allLabel : t(`filter.${value}`),
+    testID: `filter-${value}`,
+  }));
+  return <Chips inset options={options} value={filter} onChange={onFilter} />;
+}
+
+interface ItemsScreenProps extends FilterProps {
+  albumIds: readonly string[];
+  title: string;
+  subtitle?: string;
+  actions: ReactNode;
+  /** Above the grid, scrolling with it. */
+  header?: ReactElement | null;
+  /** For no items at all. A filter that finds none has its own words. */
+  empty?: ReactElement | null;
+  /** An album with nothing in it needs no filters. */
+  bare?: boolean;
+  testID: string;
+}
+
+const NONE = [] as const;
+
+/** The items of some albums, with filters and selection. */
+export function ItemsScreen(props: ItemsScreenProps) {
+  const { albumIds, filter, title, subtitle, actions, header, empty, testID } = props;
+  const { t } = useTranslation("vault");
+  const navigation = useNavigation();
+  const query = { albumIds, ...filters[filter] };
+  const { rows, complete, error } = useItemList(query);
+  const selection = useSelection(rows ?? NONE, complete);
+  const selecting = selection.ids !== null;
+
+  useEffect(() => {
+    if (!selecting) return;
+    navigation.setOptions({ tabBarStyle: { display: "none" } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation, selecting]);
+
+  function renderEmpty() {
+    if (error) return <Empty inset title={errorText(error)} />;
+    if (!rows) return null;
+    if (filter === "all") return empty;
+    return <Empty inset title={t(`none.${filter}`)} body={t(`noneHelp.${filter}`)} />;
+  }
+
+  const select = rows && rows.length > 0 && (
+    <IconButton icon={CircleCheck} label={t("select")} testID="select" onPress={selection.begin} />
+  );
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      testID={testID}
+      title={title}
+      subtitle={subtitle}
+      actions={
+        <>
+          {select}
+          {actions}
+        </>
+      }
+      footer={selecting && <ItemActionBar rows={selection.chosen} onDone={selection.end} />}
+      {...selection.header}
+    >
+      {!(props.bare && filter === "all") && <FilterChips {...props} />}
+      <ItemGrid
+        key={filter}
+        rows={rows ?? NONE}
+        selected={selection.ids}
+        onSelect={selection.select}
+        onOpen={({ id }) => navigation.navigate("Viewer", { itemId: id, query })}
+        header={header}
+        empty={renderEmpty()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { useNavigation } from "@react-navigation/native";
+import ImagePlus from "lucide-react-native/icons/image-plus";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { size, space } from "@photo-vault/design";
+import { builtInAlbums, syncTroubles } from "@photo-vault/vault";
+
+import { Button, Empty, errorText, LinkRow, Rows, Screen, useTranslation } from "../../kit";
+import { useVault } from "../../session/engine";
+import { applicable, isShown, SyncBanner, useAlbums, useLibrary } from "../../session/library";
+import { AlbumGrid } from "./AlbumGrid";
+import type { Filter } from "./filters";
+import { AddButton, StealthButton } from "./HeaderButtons";
+import { FilterChips, ItemsScreen } from "./ItemsScreen";
+import { places } from "./menus";
+import { StorageBar } from "./StorageBar";
+
+const albumId = builtInAlbums.imported;
+
+function Places() {
+  const context = { vault: useVault(), navigation: useNavigation() };
+  return (
+    <View style={styles.readable}>
+      <Rows>
+        {applicable(places, context).map(({ icon, label, run, testID }) => (
+          <LinkRow
+            key={label(context)}
+            icon={icon}
+            label={label(context)}
+            testID={testID}
+            onPress={() => run(context)}
+          />
+        ))}
+      </Rows>
+    </View>
+  );
+}
+
+function SyncBanners({ albumIds }: { albumIds: string[] }) {
+  const { data } = useLibrary(albumIds.join(), (vault) => syncTroubles(vault, albumIds));
+  return data?.map((banner) => (
+    <View key={banner.trouble} style={styles.banner}>
+      <SyncBanner {...banner} />
+    </View>
+  ));
+}
+
+export function VaultScreen() {
+  const { t } = useTranslation("vault");
+  const navigation = useNavigation();
+  const { data: albums, error } = useAlbums();
+  const [filter, onFilter] = useState<Filter>("all");
+  const chips = { filter, onFilter, allLabel: t("albums") };
+  const frame = {
+    testID: "vault-screen",
+    title: t("title"),
+    actions: (
+      <>
+        <StealthButton />
+        <AddButton albumId={albumId} />
+      </>
+    ),
+  };
+  if (albums && filter !== "all") {
+    return <ItemsScreen {...frame} {...chips} albumIds={albums.map(({ id }) => id)} />;
+  }
+
+  const top = albums?.filter((album) => album.parentId === null && isShown(album)) ?? [];
+  const isEmpty = albums !== undefined && top.length === 0;
+  const startImport = {
+    label: t("import"),
+    testID: "import",
+    onPress: () => navigation.navigate("Import", { albumId }),
+  };
+  const header = (
+    <View style={styles.readable}>
+      {error ? <Empty title={errorText(error)} /> : null}
+      {albums && <SyncBanners albumIds={albums.map(({ id }) => id)} />}
+      {isEmpty && (
+        <Empty hero title={t("noAlbums")} body={t("noAlbumsHelp")} action={startImport} />
+      )}
+    </View>
+  );
+  return (
+    <Screen wide scroll={false} {...frame}>
+      {top.length > 0 && <FilterChips {...chips} />}
+      <AlbumGrid albums={top} header={header} footer={albums ? <Places /> : <View />} />
+      <View style={styles.footer}>
+        <StorageBar />
+        {top.length > 0 && <Button kind="primary" icon={ImagePlus} {...startImport} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  readable: { maxWidth: size.readable },
+  banner: { paddingBottom: space.md },
+  footer: {
+    width: "100%",
+    maxWidth: size.readable,
+    minHeight: size.touch,
+    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.page,
+    paddingTop: space.sm,
+  },
+});

@@ -1,0 +1,122 @@
+import { FlashList } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useCallback, useLayoutEffect, useMemo, useRef } from "react";
+import type { ComponentRef, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { size, space } from "@photo-vault/design";
+import type { ItemRow } from "@photo-vault/vault";
+
+import { chooseOption, useContentWidth, useTranslation } from "../../kit";
+import { layOut, withRange } from "./grid-model";
+import type { Line } from "./grid-model";
+import { ItemTile } from "./ItemTile";
+import { MonthHeading, monthName } from "./MonthHeading";
+import { useDragSelect } from "./use-drag-select";
+import { useTouchHold } from "./use-touch-hold";
+
+const JUMP_FROM_ITEMS = 60;
+const NO_ANCHORING = { disabled: true };
+
+interface ItemGridProps {
+  rows: readonly ItemRow[];
+  /** Null outside selection, where a tap opens. */
+  selected?: ReadonlySet<string> | null;
+  onSelect?: (ids: Set<string>) => void;
+  onOpen?: (row: ItemRow) => void;
+  byMonth?: boolean;
+  noteOf?: (row: ItemRow) => string;
+  header?: ReactElement | null;
+  empty?: ReactElement | null;
+}
+
+/** The grid of every list of items. It fills the width of a `wide` Screen. */
+export function ItemGrid(props: ItemGridProps) {
+  const { rows, selected = null, onSelect, onOpen, byMonth = true, noteOf } = props;
+  const { t } = useTranslation("vault");
+  const width = useContentWidth();
+  const list = useRef<FlashListRef<Line>>(null);
+  const area = useRef<ComponentRef<typeof View>>(null);
+  const layout = useMemo(() => layOut(rows, width, byMonth), [rows, width, byMonth]);
+  const headings = useMemo(
+    () => layout.lines.flatMap((line, index) => (line.kind === "heading" ? index : [])),
+    [layout],
+  );
+  const { gesture, isHeld } = useDragSelect({ list, rows, layout, selected, onSelect });
+  useTouchHold(area, isHeld);
+
+  // One unchanging handler, so that selecting a tile draws that tile alone again.
+  const press = useRef<(row: ItemRow) => void>(null);
+  useLayoutEffect(() => {
+    press.current = (row) => {
+      if (isHeld()) return;
+      if (selected) onSelect?.(withRange(selected, [row], [0, 0], !selected.has(row.id)));
+      else onOpen?.(row);
+    };
+  });
+  const onPress = useCallback((row: ItemRow) => press.current?.(row), []);
+
+  async function jump() {
+    const options = headings.map((index) => ({
+      value: index,
+      label: monthName(rows[layout.lines[index]?.start ?? 0]),
+    }));
+    const index = await chooseOption({ title: t("goToMonth"), options });
+    if (index !== null) await list.current?.scrollToIndex({ index, animated: false });
+  }
+
+  function renderHeading({ start, end }: Line) {
+    const all = selected !== null && rows.slice(start, end).every(({ id }) => selected.has(id));
+    const toggle = () => selected && onSelect?.(withRange(selected, rows, [start, end - 1], !all));
+    const canJump = headings.length > 1 && rows.length >= JUMP_FROM_ITEMS;
+    return (
+      <MonthHeading
+        name={monthName(rows[start])}
+        onJump={canJump ? () => void jump() : undefined}
+        choice={selected ? { all, toggle } : undefined}
+      />
+    );
+  }
+
+  const renderTiles = ({ start, end }: Line) => (
+    <View style={styles.line}>
+      {rows.slice(start, end).map((row, column) => (
+        <ItemTile
+          key={column}
+          row={row}
+          edge={layout.edge}
+          selected={selected?.has(row.id)}
+          note={noteOf?.(row)}
+          onPress={onPress}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View ref={area} collapsable={false} style={styles.area}>
+        <FlashList
+          ref={list}
+          data={layout.lines}
+          getItemType={(line) => line.kind}
+          renderItem={({ item }) =>
+            item.kind === "heading" ? renderHeading(item) : renderTiles(item)
+          }
+          stickyHeaderIndices={headings}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          ListHeaderComponent={props.header}
+          ListEmptyComponent={props.empty}
+          contentContainerStyle={styles.content}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  content: { paddingBottom: space.lg },
+  line: { flexDirection: "row", gap: size.gutter, paddingBottom: size.gutter },
+});

@@ -1,0 +1,12 @@
+export { albumName, albumPath, isShown } from "./album-names";
+export { ItemActionBar } from "./ItemActionBar";
+export { ItemGrid } from "./ItemGrid";
+export { applicable, showMenu, type MenuEntry } from "./menu";
+export { albumOptions, askNewAlbum, pickAlbum } from "./pick-album";
+export { pickItems } from "./pick-items";
+export { saveOriginals } from "./save-originals";
+export { syncIcons } from "./sync-marks";
+export { Thumbnail, useStealth } from "./Thumbnail";
+export { useAlbums, useItemList, useLibrary } from "./use-library";
+export { usePreview } from "./use-preview";
+export { SyncBanner, troubleOf } from "./SyncBanner";

@@ -1,0 +1,96 @@
+import { AppError, codeOf, stopIfAborted } from "@photo-vault/core";
+import type { ByteSource, ErrorCode } from "@photo-vault/core";
+
+import type { Cloud } from "../cloud/cloud.ts";
+import type { PartRole } from "../ports/index.ts";
+import type { Library } from "./library.ts";
+import type { Item, Part } from "./model.ts";
+
+type Vault = Library & { cloud?: Pick<Cloud, "download"> };
+
+export interface OutgoingFile {
+  /** The user's own text: adapters make it safe as a file name. */
+  name: string;
+  mime: string;
+  role: PartRole;
+  open(): Promise<ByteSource>;
+}
+
+/** Takes one item's files at a time, so that a Live Photo stays a pair. Overwrites nothing. */
+export type Destination = (files: readonly OutgoingFile[], signal: AbortSignal) => Promise<void>;
+
+/** One part's plain bytes, fetched from the cloud first if this device does not hold them. */
+export async function openOriginal(vault: Vault, item: Item, part: Part): Promise<ByteSource> {
+  try {
+    return await vault.items.open(item, part);
+  } catch (error) {
+    if (!vault.cloud || !["notFound", "damaged"].includes(codeOf(error))) throw error;
+    await vault.cloud.download(item);
+    return vault.items.open(item, part);
+  }
+}
+
+/** Every part of the item exactly as it was imported. */
+const originalsOf = (vault: Vault, item: Item): OutgoingFile[] =>
+  item.parts.map((part) => ({
+    name: part.role === "original" ? item.name : part.name,
+    mime: part.mime,
+    role: part.role,
+    open: () => openOriginal(vault, item, part),
+  }));
+
+export interface ExportJob {
+  destination: Destination;
+  /** What to send of an item, in place of its originals. */
+  filesOf?: (item: Item) => Promise<readonly OutgoingFile[]>;
+  signal?: AbortSignal;
+  onProgress?: (done: number) => void;
+}
+
+interface ExportResult {
+  saved: number;
+  failed: { id: string; code: ErrorCode }[];
+}
+
+/** After one of these every further item would fail the same way. */
+const hopeless: ErrorCode[] = ["diskFull", "noPermission"];
+
+/** Saves originals one item at a time. An item fails alone; cancelling or a lock throws. */
+export async function exportItems(
+  vault: Vault,
+  ids: readonly string[],
+  job: ExportJob,
+): Promise<ExportResult> {
+  const either = new AbortController();
+  const stop = () => either.abort();
+  const signals = [vault.signal, job.signal];
+  for (const signal of signals) signal?.addEventListener("abort", stop);
+  const result: ExportResult = { saved: 0, failed: [] };
+  try {
+    for (const [index, id] of ids.entries()) {
+      for (const signal of signals) stopIfAborted(signal);
+      job.onProgress?.(index);
+      try {
+        const item = await vault.items.get(id);
+        await job.destination(
+          (await job.filesOf?.(item)) ?? originalsOf(vault, item),
+          either.signal,
+        );
+        result.saved += 1;
+      } catch (error) {
+        const code = codeOf(error);
+        if (either.signal.aborted || code === "cancelled") throw new AppError("cancelled");
+        if (hopeless.includes(code)) {
+          return {
+            ...result,
+            failed: [...ids.slice(index).map((rest) => ({ id: rest, code })), ...result.failed],
+          };
+        }
+        result.failed.push({ id, code });
+      }
+    }
+    return result;
+  } finally {
+    for (const signal of signals) signal?.removeEventListener("abort", stop);
+  }
+}

@@ -1,0 +1,125 @@
+import { createStore } from "zustand/vanilla";
+import type { StoreApi } from "zustand/vanilla";
+
+import type { ItemQuery } from "./items.ts";
+import type { Library } from "./library.ts";
+import type { ItemRow } from "./model.ts";
+
+const FIRST_PAGE = 150;
+const LATER_PAGE = 2000;
+const MIN_REST_MS = 100;
+
+/**
+ * Runs `refresh` now and after the library changes, until the returned stop is called. Runs never
+ * overlap, and each is followed by a rest as long as itself, so an import keeps the database.
+ */
+export function followChanges(
+  { records, signal }: Pick<Library, "records" | "signal">,
+  refresh: (wanted: () => boolean) => Promise<void>,
+): () => void {
+  let stopped = false;
+  let busy = false;
+  let seen = -1;
+  const wanted = () => !stopped && !signal.aborted;
+
+  async function catchUp() {
+    if (busy) return;
+    busy = true;
+    while (wanted() && seen !== records.changes.getState().revision) {
+      seen = records.changes.getState().revision;
+      const start = performance.now();
+      await refresh(wanted);
+      const restMs = Math.max(MIN_REST_MS, performance.now() - start);
+      await new Promise((resolve) => setTimeout(resolve, restMs));
+    }
+    busy = false;
+  }
+
+  const unsubscribe = records.changes.subscribe(() => void catchUp());
+  void catchUp();
+  return () => {
+    stopped = true;
+    unsubscribe();
+  };
+}
+
+export interface ItemListState {
+  /** Newest first. Null until the first page is in. */
+  rows: readonly ItemRow[] | null;
+  /** Whether `rows` reaches the oldest item. */
+  complete: boolean;
+  error: unknown;
+}
+
+const comesAfter = (row: ItemRow, cursor: ItemRow) =>
+  row.sortTime < cursor.sortTime || (row.sortTime === cursor.sortTime && row.id < cursor.id);
+
+const isSame = (a: ItemRow, b: ItemRow | undefined) =>
+  a.id === b?.id &&
+  a.albumId === b.albumId &&
+  a.favourite === b.favourite &&
+  a.syncState === b.syncState &&
+  a.syncHold === b.syncHold;
+
+/** Puts a fresh page in place of the stretch that it covers. The same array if nothing changed. */
+function withPage(rows: readonly ItemRow[], start: number, page: ItemRow[], isLast: boolean) {
+  const cursor = isLast ? undefined : page.at(-1);
+  let end = start;
+  while (end < rows.length && !(cursor && comesAfter(rows[end] as ItemRow, cursor))) end += 1;
+  const same = end - start === page.length && page.every((row, i) => isSame(row, rows[start + i]));
+  return same ? rows : rows.slice(0, start).concat(page, rows.slice(end));
+}
+
+/**
+ * Every row of a query, kept current. A screenful comes first and the rest behind it in keyset
+ * pages, so the first grid costs the same at any size. Nothing is decrypted.
+ */
+export class ItemList {
+  readonly state: StoreApi<ItemListState> = createStore<ItemListState>(() => ({
+    rows: null,
+    complete: false,
+    error: null,
+  }));
+  readonly #library: Library;
+  readonly #query: ItemQuery;
+  #followers = 0;
+  #stop: (() => void) | undefined;
+
+  constructor(library: Library, query: ItemQuery) {
+    this.#library = library;
+    this.#query = query;
+  }
+
+  /** Keeps the list current until the returned function is called. Followers share the work. */
+  follow(): () => void {
+    if (this.#followers++ === 0) {
+      this.#stop = followChanges(this.#library, (wanted) =>
+        this.#read(wanted).catch((error: unknown) => this.state.setState({ error })),
+      );
+    }
+    return () => {
+      if (--this.#followers === 0) this.#stop?.();
+    };
+  }
+
+  async #read(wanted: () => boolean): Promise<void> {
+    let start = 0;
+    let cursor: ItemRow | undefined;
+    for (let limit = FIRST_PAGE; ; limit = LATER_PAGE) {
+      const page = await this.#library.items.page(this.#query, limit, cursor);
+      if (!wanted()) return;
+      const isLast = page.length < limit;
+      const { rows, complete } = this.state.getState();
+      this.state.setState({
+        rows: withPage(rows ?? [], start, page, isLast),
+        complete: complete || isLast,
+        error: null,
+      });
+      if (isLast) return;
+      start += page.length;
+      cursor = page.at(-1);
+      // A database that answers at once would otherwise leave no turn for drawing.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+  }
+}
