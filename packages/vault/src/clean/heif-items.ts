@@ -1,8 +1,8 @@
 import { concatBytes } from "@photo-vault/core";
 
+import { boxesIn, findBox, needBox } from "../media/boxes.ts";
+import type { Box } from "../media/boxes.ts";
 import { Reader } from "../media/reader.ts";
-import { boxesIn, findBox, needBox } from "./boxes.ts";
-import type { Box } from "./boxes.ts";
 
 /** One of the things in a HEIC or AVIF file: a picture, a tile of one, a thumbnail, Exif or XMP. */
 export interface HeifItem {

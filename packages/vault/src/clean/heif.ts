@@ -1,7 +1,7 @@
 import { concatBytes, fromText } from "@photo-vault/core";
 
+import { makeBox, needBox } from "../media/boxes.ts";
 import { asciiOf, Reader, uintBytes } from "../media/reader.ts";
-import { makeBox, needBox } from "./boxes.ts";
 import { readHeif } from "./heif-items.ts";
 import type { HeifItem } from "./heif-items.ts";
 

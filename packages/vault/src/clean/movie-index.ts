@@ -1,9 +1,9 @@
 // Blanks an MP4 or QuickTime index in place. Nothing moves, so every offset in it stays true.
 import { fromText } from "@photo-vault/core";
 
+import { boxesIn, findBox, needBox } from "../media/boxes.ts";
+import type { Box } from "../media/boxes.ts";
 import { asciiOf, Reader } from "../media/reader.ts";
-import { boxesIn, findBox, needBox } from "./boxes.ts";
-import type { Box } from "./boxes.ts";
 import type { Span } from "./layout.ts";
 
 const setOf = (names: string) => new Set(names.split(" "));

@@ -1,28 +1,14 @@
 import { fromText, readExactly } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
 
+import { findBox, topBoxes } from "../media/boxes.ts";
 import { asciiOf } from "../media/reader.ts";
-import { findBox, LONGEST_HEADER, readHeader } from "./boxes.ts";
 import type { Layout, Span } from "./layout.ts";
 import { cleanMovieIndex } from "./movie-index.ts";
 
 const INDEX_BYTES = 128 * 1024 ** 2;
 const FIRST_FRAME_BYTES = 4096;
 const STANDARD_BRANDS = /^(?:qt {2}|iso[m\d]|mp4[12]|M4[AV] |3g[p2].|avc1)$/u;
-
-async function topBoxes(source: ByteSource) {
-  const boxes = [];
-  for (let start = 0; source.size - start >= 8;) {
-    const head = await source.read(start, LONGEST_HEADER);
-    const { fits, ...header } = readHeader(head, source.size - start);
-    if (!fits) break;
-    boxes.push({ ...header, start, head: new Uint8Array(head.subarray(0, header.headerSize)) });
-    start += header.size;
-    // The rest of a fragmented file is thousands of boxes, and of no use here.
-    if (header.type === "moof") break;
-  }
-  return boxes;
-}
 
 /** Some makers put their own name among the brands. */
 function cleanBrands(ftyp: Uint8Array): void {

@@ -35,6 +35,8 @@ export function remux(source: ByteSource) {
       input,
       output,
       tracks: "primary",
+      // Sound that starts a few milliseconds before zero is moved, since a phone cannot recode it.
+      copy: { mode: "forced", shiftTolerance: Infinity },
       tags: { creationTime: null },
       showWarnings: false,
     });

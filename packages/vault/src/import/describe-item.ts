@@ -1,22 +1,13 @@
-import {
-  AppError,
-  codeOf,
-  fromBase64,
-  limits,
-  randomId,
-  sourceOf,
-  withOpen,
-} from "@photo-vault/core";
+import { AppError, fromBase64, randomId, sourceOf, withOpen } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
 
 import type { Bundle } from "../inbox/bundle.ts";
 import type { Library } from "../library/library.ts";
 import type { Item, ItemType, Part } from "../library/model.ts";
+import { renderPreview } from "../media/preview.ts";
 import type { PartRole, Ports, Rendering } from "../ports/index.ts";
 import { inspect } from "./inspect.ts";
 import type { Facts } from "./inspect.ts";
-
-const PREVIEW_EDGE = 640;
 
 /** Where an import goes. */
 export interface Placement {
@@ -33,20 +24,6 @@ export interface Contents {
 }
 
 const familyOf = (mime: string) => mime.split("/")[0];
-
-export async function renderPreview(
-  ports: Ports,
-  source: ByteSource,
-  facts: Pick<Facts, "mime" | "width" | "height">,
-) {
-  const visual = ["image", "video"].includes(familyOf(facts.mime) ?? "");
-  if (!visual || (facts.width ?? 0) * (facts.height ?? 0) > limits.previewPixels) return null;
-  return ports.previews.render(source, facts.mime, PREVIEW_EDGE).catch((error: unknown) => {
-    // A picture that will not decode is still stored, with a plain tile.
-    if (codeOf(error) === "cancelled") throw error;
-    return null;
-  });
-}
 
 /** Reads what the files are and draws the preview. An edit is shown in place of its original. */
 export async function readContents(

@@ -1,7 +1,9 @@
 import { AppError } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
 
+import { findBox, topBoxes } from "../media/boxes.ts";
 import { withMedia } from "../media/input.ts";
+import { Reader } from "../media/reader.ts";
 import { photoFacts } from "./inspect-photo.ts";
 import { wallTime, wallTimeAt } from "./inspect-time.ts";
 import { mimeOf } from "./inspect-type.ts";
@@ -17,14 +19,26 @@ export interface Facts {
   pairingId: string | null;
 }
 
+const INDEX_HEAD_BYTES = 4096;
 const unknown = { width: null, height: null, durationMs: null, takenAt: null, pairingId: null };
+
+/** What a player shows. The tracks run longer where an edit list trims them. Zero if not stated. */
+async function statedSeconds(source: ByteSource): Promise<number> {
+  const moov = (await topBoxes(source)).find(({ type }) => type === "moov");
+  const start = moov && (await source.read(moov.start + moov.headerSize, INDEX_HEAD_BYTES));
+  const header = findBox(start, "mvhd");
+  if (!header || findBox(start, "mvex")) return 0;
+  const reader = new Reader(header, header[0] ? 20 : 12);
+  const unitsPerSecond = reader.uint(4);
+  return reader.uint(header[0] ? 8 : 4) / unitsPerSecond;
+}
 
 function recordingFacts(source: ByteSource, mime: string): Promise<Partial<Facts>> {
   return withMedia(source, async (input) => {
     const [video, audio] = [await input.getPrimaryVideoTrack(), await input.getPrimaryAudioTrack()];
     if (!video && !audio) return {};
     const { raw = {}, creationTime } = await input.getMetadataTags();
-    const seconds = (await input.getDurationFromMetadata()) ?? (await input.computeDuration());
+    const seconds = (await statedSeconds(source)) || (await input.computeDuration());
     const pairingId = raw["com.apple.quicktime.content.identifier"];
     return {
       // A container's signature does not say whether it holds a picture.

@@ -1,6 +1,7 @@
-import { AppError, fromBase64, readAll } from "@photo-vault/core";
+import { AppError, codeOf, fromBase64, readAll, withOpen } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
 
+import { renderPreview } from "../media/preview.ts";
 import type { SqlValue } from "../ports/index.ts";
 import type { Session } from "../session.ts";
 import type { StoredFile } from "../storage/sealed-files.ts";
@@ -14,6 +15,9 @@ export interface ItemQuery {
   type?: ItemType;
   favourite?: boolean;
 }
+
+/** A file that would not decode at import may on this device, but a long one is not worth the try. */
+const RETRY_BYTES = 100 * 1000 ** 2;
 
 const ROW = `id, album_id AS albumId, type, favourite, sort_time AS sortTime, deleted_at AS deletedAt,
   sync_state AS syncState, sync_hold AS syncHold`;
@@ -80,8 +84,22 @@ export class Items {
     );
   }
 
+  /** A JPEG. One that is lost, damaged or was never made is drawn again from the original. */
   async preview(item: Item): Promise<Uint8Array | null> {
-    return item.preview && readAll(this.open(item, item.preview));
+    if (!item.preview) return item.parts[0].size <= RETRY_BYTES ? this.#redraw(item) : null;
+    return readAll(this.open(item, item.preview)).catch(async (error: unknown) => {
+      const redrawn = ["damaged", "notFound"].includes(codeOf(error)) && (await this.#redraw(item));
+      if (!redrawn) throw error;
+      return redrawn;
+    });
+  }
+
+  async #redraw(item: Item): Promise<Uint8Array | null> {
+    const [part] = item.parts;
+    const rendering = await withOpen(this.open(item, part), (source) =>
+      renderPreview(this.#session.ports, source, { ...item, mime: part.mime }),
+    ).catch(() => null);
+    return rendering?.jpeg ?? null;
   }
 
   change(ids: readonly string[], change: ItemChange): Promise<void> {

@@ -1,7 +1,8 @@
 // The box structure that MP4, QuickTime, HEIC and AVIF share.
 import { concatBytes, fromText } from "@photo-vault/core";
+import type { ByteSource } from "@photo-vault/core";
 
-import { Reader, uintBytes } from "../media/reader.ts";
+import { Reader, uintBytes } from "./reader.ts";
 
 export interface Box {
   type: string;
@@ -10,10 +11,10 @@ export interface Box {
   body: Uint8Array;
 }
 
-export const LONGEST_HEADER = 16;
+const LONGEST_HEADER = 16;
 
 /** `room` is what is left of the parent, all of which a box of size zero takes. */
-export function readHeader(bytes: Uint8Array, room: number) {
+function readHeader(bytes: Uint8Array, room: number) {
   const reader = new Reader(bytes);
   const stated = reader.uint(4);
   const type = reader.ascii(4);
@@ -49,4 +50,19 @@ export function needBox(bytes: Uint8Array, ...path: string[]): Uint8Array {
 export function makeBox(type: string, ...content: Uint8Array[]): Uint8Array {
   const body = concatBytes(content);
   return concatBytes([uintBytes(body.length + 8, 4), fromText(type), body]);
+}
+
+/** The outermost boxes, found without reading what they hold. */
+export async function topBoxes(source: ByteSource) {
+  const boxes = [];
+  for (let start = 0; source.size - start >= 8;) {
+    const head = await source.read(start, LONGEST_HEADER);
+    const { fits, ...header } = readHeader(head, source.size - start);
+    if (!fits) break;
+    boxes.push({ ...header, start, head: new Uint8Array(head.subarray(0, header.headerSize)) });
+    start += header.size;
+    // The rest of a fragmented file is thousands of boxes, and of no use here.
+    if (header.type === "moof") break;
+  }
+  return boxes;
 }
