@@ -1,3 +1,5 @@
+import { sealedSize } from "@photo-vault/core";
+
 import type { PartRole } from "../ports/index.ts";
 import type { StoredFile } from "../storage/sealed-files.ts";
 
@@ -98,3 +100,21 @@ export const filesOf = (item: Item): StoredFile[] =>
   item.preview ? [...item.parts, item.preview] : item.parts;
 
 export const sizeOf = (item: Item): number => item.parts.reduce((sum, part) => sum + part.size, 0);
+
+/** A sealed file as the server sees it. Kept readable beside the record, so that uploads need no key. */
+export interface BlobEntry {
+  id: string;
+  size: number;
+  video: boolean;
+  preview: boolean;
+}
+
+/** A Live Photo's clip belongs to a photo, so it needs no paid tier. */
+export function blobsOf(record: VaultRecord): BlobEntry[] {
+  if (record.kind !== "item") return [];
+  return filesOf(record).map((file) => {
+    const preview = file === record.preview;
+    const video = record.type === "video" && !preview;
+    return { id: file.id, size: sealedSize(file.size), video, preview };
+  });
+}

@@ -7,7 +7,7 @@ import type { SecretKey } from "@photo-vault/core";
 import type { SqlValue, Statement } from "../ports/index.ts";
 import type { Session } from "../session.ts";
 import { batchesOf, LIST, listOf } from "../storage/sql.ts";
-import { filesOf } from "./model.ts";
+import { blobsOf, filesOf } from "./model.ts";
 import type { Item, Part, VaultRecord } from "./model.ts";
 
 const RECORDS_PER_COMMIT = 200;
@@ -77,17 +77,21 @@ export class Records {
     const readable =
       record.kind === "item" ? this.#readable(record) : Array.from({ length: 7 }, () => null);
     return [
-      `INSERT INTO records (id, kind, sealed, edits, album_id, type, favourite, sort_time, deleted_at, has_expiry, fingerprint)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
-       ON CONFLICT (id) DO UPDATE SET sealed = excluded.sealed, edits = edits + excluded.edits,
+      `INSERT INTO records (id, kind, sealed, blobs, edits, album_id, type, favourite, sort_time, deleted_at, has_expiry, fingerprint)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+       ON CONFLICT (id) DO UPDATE SET sealed = excluded.sealed, blobs = excluded.blobs, edits = edits + excluded.edits,
          album_id = excluded.album_id, favourite = excluded.favourite, deleted_at = excluded.deleted_at,
          has_expiry = excluded.has_expiry, purging = purging AND excluded.deleted_at IS NOT NULL`,
-      [record.id, record.kind, sealed, edits, ...readable],
+      [record.id, record.kind, sealed, JSON.stringify(blobsOf(record)), edits, ...readable],
     ];
   }
 
   async commit(statements: readonly Statement[]): Promise<void> {
     await this.#session.slot.db.commit(statements);
+    this.announce();
+  }
+
+  announce(): void {
     this.changes.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 

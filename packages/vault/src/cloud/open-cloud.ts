@@ -1,0 +1,96 @@
+import type { Usage } from "@photo-vault/core";
+
+import type { Api } from "../account/api.ts";
+import type { Library } from "../library/library.ts";
+import { filesOf } from "../library/model.ts";
+import type { Item } from "../library/model.ts";
+import type { Cloud } from "./cloud.ts";
+import { Downloads } from "./downloads.ts";
+import { followFeed, sendPurges } from "./feed.ts";
+import { marks } from "./outbox.ts";
+import { rerun } from "./rerun.ts";
+import { readValue } from "./tables.ts";
+import { takeIn } from "./take-in.ts";
+import { Uploader } from "./uploader.ts";
+
+const POLL_MS = 30_000;
+
+/** What fails here stays recorded as waiting, and the next poll takes it up again. */
+const untilNextPoll = () => {};
+
+export async function openCloud(library: Library, api: Api): Promise<Cloud> {
+  const { ports, records, signal, slot } = library;
+  const uploader = Uploader.of(ports, slot, api);
+  const { line } = uploader;
+  const downloads = new Downloads(library, line);
+  const usage = line.status.getState().usage ?? (await readValue<Usage>(slot.db, "usage"));
+  line.status.setState({ usage });
+
+  const follow = rerun(() => followFeed(library, line).catch(untilNextPoll));
+  const purge = rerun(async () => {
+    if (await sendPurges(library, line).catch(untilNextPoll)) void uploader.recheck();
+  });
+
+  async function cycle(send: () => Promise<void>): Promise<void> {
+    await follow();
+    await purge();
+    await send();
+    // The feed's echo shows whether the server kept what it accepted.
+    await follow();
+    await uploader.run();
+  }
+  const sync = () => cycle(() => uploader.retryAll());
+
+  let cancelPoll = untilNextPoll;
+  function poll(): void {
+    cancelPoll = ports.clock.after(POLL_MS, () => {
+      void follow()
+        .then(purge)
+        .then(() => {
+          void uploader.recheck();
+          if (!signal.aborted) poll();
+        });
+    });
+  }
+
+  let announcing = false;
+  const unlocked: typeof line.unlocked = {
+    takeIn: (incoming) => takeIn(library, incoming),
+    onPushed: () => void follow(),
+    onCommit() {
+      announcing = true;
+      records.announce();
+      announcing = false;
+    },
+  };
+
+  if (!signal.aborted) {
+    line.unlocked = unlocked;
+    const stopReconnects = ports.network.onReconnect(() => void sync());
+    const stopChanges = records.changes.subscribe(() => {
+      if (announcing) return;
+      void uploader.run();
+      if (!signal.aborted) void purge();
+    });
+    signal.addEventListener("abort", () => {
+      if (line.unlocked === unlocked) line.unlocked = undefined;
+      stopReconnects();
+      stopChanges();
+      cancelPoll();
+    });
+    poll();
+    void sync();
+  }
+
+  return {
+    status: line.status,
+    sync,
+    download: (item) => downloads.originals(item),
+    async resend(itemIds) {
+      const items = await records.read<Item>(itemIds);
+      for (const { id } of items.flatMap(filesOf)) line.distrusted.add(id);
+      await line.exchange(() => line.commit([marks.unsent(itemIds)]));
+      await uploader.retryAll();
+    },
+  };
+}
