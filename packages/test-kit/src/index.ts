@@ -10,3 +10,5 @@ export type * from "./phone/gallery.ts";
 export * from "./phone/network.ts";
 export * from "./phone/phone.ts";
 export * from "./node/echo-server.ts";
+export * from "./device.ts";
+export * from "./server.ts";

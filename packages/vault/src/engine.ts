@@ -22,6 +22,7 @@ import { createUnlocking } from "./access/unlocking.ts";
 import { clearDevice, markWipe } from "./access/wipe.ts";
 import { ServerLink } from "./account/server-link.ts";
 import { checkIn } from "./account/sign-in.ts";
+import { Uploader } from "./cloud/uploader.ts";
 import type { Ports } from "./ports/index.ts";
 
 export interface EngineOptions {
@@ -130,6 +131,13 @@ export async function createEngine(device: Ports, options: EngineOptions) {
     }),
   ];
   checkStanding();
+  if (state.getState().owner === "account") {
+    // Uploads need no key. A slot that fails to open says so at the unlock.
+    slots.open(keyring.ring.slots.main).then(
+      (slot) => Uploader.of(ports, slot, link).retryAll(),
+      () => {},
+    );
+  }
 
   return {
     ports,

@@ -1,4 +1,5 @@
 import type { Cloud } from "./cloud/cloud.ts";
+import { openCloud } from "./cloud/open-cloud.ts";
 import { Imports } from "./import/imports.ts";
 import { openLibrary } from "./library/library.ts";
 import type { Library } from "./library/library.ts";
@@ -18,7 +19,8 @@ export async function openVault(session: Session): Promise<OpenVault> {
   const imports = new Imports(library);
   // A full disk must not keep the vault shut. Both are tried again at the next unlock.
   await Promise.allSettled([library.trash.purgeExpired(), imports.resume()]);
-  const removal = new Removal(library, undefined);
+  const cloud = session.account && (await openCloud(library, session.account));
+  const removal = new Removal(library, cloud);
   void removal.resume();
-  return { ...library, imports, removal };
+  return { ...library, imports, removal, cloud };
 }

@@ -53,7 +53,7 @@ export class Phone {
       network: this.network.port,
       previews: this.previews.port,
       secrets: this.keychain.port,
-      settings: keyValueOver(this.settings),
+      settings: { ...keyValueOver(this.settings), clear: async () => this.settings.clear() },
       sockets: this.network.sockets.port,
       ...ports,
     };

@@ -33,6 +33,6 @@ export class Slots {
     const opening = this.#opened.get(name);
     this.#opened.delete(name);
     const slot = await opening?.catch(() => undefined);
-    await slot?.db.close();
+    await slot?.close();
   }
 }

@@ -1,6 +1,6 @@
+import { vaultEvents } from "@photo-vault/core";
 import type { Usage } from "@photo-vault/core";
 
-import type { Api } from "../account/api.ts";
 import type { Library } from "../library/library.ts";
 import { filesOf } from "../library/model.ts";
 import type { Item } from "../library/model.ts";
@@ -13,12 +13,12 @@ import { readValue } from "./tables.ts";
 import { takeIn } from "./take-in.ts";
 import { Uploader } from "./uploader.ts";
 
-const POLL_MS = 30_000;
+const POLL_MS = 60_000;
 
 /** What fails here stays recorded as waiting, and the next poll takes it up again. */
 const untilNextPoll = () => {};
 
-export async function openCloud(library: Library, api: Api): Promise<Cloud> {
+export async function openCloud(library: Library, { api, live }: NonNullable<Library["account"]>): Promise<Cloud> {
   const { ports, records, signal, slot } = library;
   const uploader = Uploader.of(ports, slot, api);
   const { line } = uploader;
@@ -41,16 +41,17 @@ export async function openCloud(library: Library, api: Api): Promise<Cloud> {
   }
   const sync = () => cycle(() => uploader.retryAll());
 
+  /** Takes in the other devices' changes, which may have made room for what waits here. */
+  async function catchUp(): Promise<void> {
+    await follow();
+    await purge();
+    void uploader.recheck();
+  }
+
+  // The socket tells of changes at once. The poll covers what it misses.
   let cancelPoll = untilNextPoll;
   function poll(): void {
-    cancelPoll = ports.clock.after(POLL_MS, () => {
-      void follow()
-        .then(purge)
-        .then(() => {
-          void uploader.recheck();
-          if (!signal.aborted) poll();
-        });
-    });
+    if (!signal.aborted) cancelPoll = ports.clock.after(POLL_MS, () => void catchUp().then(poll));
   }
 
   let announcing = false;
@@ -66,6 +67,9 @@ export async function openCloud(library: Library, api: Api): Promise<Cloud> {
 
   if (!signal.aborted) {
     line.unlocked = unlocked;
+    live.on(vaultEvents.recordsChanged, () => void catchUp());
+    live.on(vaultEvents.planChanged, () => void uploader.recheck());
+    live.status.subscribe(({ connected }) => connected && void catchUp());
     const stopReconnects = ports.network.onReconnect(() => void sync());
     const stopChanges = records.changes.subscribe(() => {
       if (announcing) return;

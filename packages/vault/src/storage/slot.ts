@@ -1,3 +1,4 @@
+import { cloudTables } from "../cloud/tables.ts";
 import { Arrivals, IMPORT_PURPOSE } from "../import/arrivals.ts";
 import { importTables } from "../import/tables.ts";
 import { Inbox, inboxTables } from "../inbox/inbox.ts";
@@ -14,6 +15,9 @@ export interface Slot {
   files: SealedFiles;
   inbox: Inbox;
   arrivals: Arrivals;
+  /** Stops the work that outlives a lock. */
+  closed: AbortSignal;
+  close(): Promise<void>;
 }
 
 const areas = {
@@ -22,6 +26,7 @@ const areas = {
   inbox: inboxTables,
   imports: importTables,
   originals: originalTables,
+  cloud: cloudTables,
 };
 
 /** Call once a launch for each slot. */
@@ -31,7 +36,13 @@ export async function openSlot(ports: Ports, name: string): Promise<Slot> {
   const files = new SealedFiles(ports, db, name);
   await files.discardLeftovers();
   const inbox = new Inbox(ports, db, files);
-  return { name, db, files, inbox, arrivals: new Arrivals(inbox, await inbox.ids(IMPORT_PURPOSE)) };
+  const arrivals = new Arrivals(inbox, await inbox.ids(IMPORT_PURPOSE));
+  const life = new AbortController();
+  const close = () => {
+    life.abort();
+    return db.close();
+  };
+  return { name, db, files, inbox, arrivals, closed: life.signal, close };
 }
 
 export async function eraseSlot(ports: Ports, name: string): Promise<void> {
