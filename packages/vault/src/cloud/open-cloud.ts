@@ -18,7 +18,10 @@ const POLL_MS = 60_000;
 /** What fails here stays recorded as waiting, and the next poll takes it up again. */
 const untilNextPoll = () => {};
 
-export async function openCloud(library: Library, { api, live }: NonNullable<Library["account"]>): Promise<Cloud> {
+export async function openCloud(
+  library: Library,
+  { api, live }: NonNullable<Library["account"]>,
+): Promise<Cloud> {
   const { ports, records, signal, slot } = library;
   const uploader = Uploader.of(ports, slot, api);
   const { line } = uploader;

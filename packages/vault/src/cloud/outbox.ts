@@ -1,7 +1,8 @@
-import type { Database, Statement } from "../ports/index.ts";
-import type { BlobEntry, SyncHold, SyncState } from "../library/model.ts";
-import { LIST, listOf } from "../storage/sql.ts";
 import type { Usage } from "@photo-vault/core";
+
+import type { BlobEntry, SyncHold, SyncState } from "../library/model.ts";
+import type { Database, Statement } from "../ports/index.ts";
+import { LIST, listOf } from "../storage/sql.ts";
 
 /** A record with changes that the server has not taken, as far as it can be read with no key. */
 export interface Pending {

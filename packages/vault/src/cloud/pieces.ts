@@ -42,7 +42,10 @@ export function pieceSender(crypto: CryptoPort, api: Api) {
           if (source.size !== blob.size) throw new AppError("damaged");
           return readExactly(source, index * PIECE_BYTES, pieceLength(blob.size, index));
         });
-        const [theirs, ours] = await Promise.all([api.putPiece(blob.id, index, bytes), hash(bytes)]);
+        const [theirs, ours] = await Promise.all([
+          api.putPiece(blob.id, index, bytes),
+          hash(bytes),
+        ]);
         if (theirs !== ours) throw new WrongReceipt();
       } catch (error) {
         failed = true;

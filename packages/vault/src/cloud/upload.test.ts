@@ -5,7 +5,8 @@ import { Device, flipBit, jsonReply, makeMp4, sha256Of, startServer } from "@pho
 
 import { askServer, readBack } from "../removal/checks.ts";
 
-const statesOf = async (device) => (await device.rows()).map((row) => row.syncHold ?? row.syncState);
+const statesOf = async (device) =>
+  (await device.rows()).map((row) => row.syncHold ?? row.syncState);
 const puts = (device) => device.phone.network.log.filter((line) => line.startsWith("PUT"));
 const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 5 });
 const recordsOn = (server) => server.db.selectFrom("records").selectAll().execute();

@@ -55,7 +55,8 @@ export function watchedApi(
   }
 
   return {
-    call: (route, input, signal) => watch(CALL_MS, signal, (until) => api.call(route, input, until)),
+    call: (route, input, signal) =>
+      watch(CALL_MS, signal, (until) => api.call(route, input, until)),
     putPiece: (blobId, index, bytes, signal) =>
       watch(PIECE_MS, signal, (until) => api.putPiece(blobId, index, bytes, until)),
     getPiece: (blobId, index, signal) =>
