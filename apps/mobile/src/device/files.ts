@@ -7,7 +7,7 @@ import { vaultDevice } from "../../modules/vault-device";
 import { createFile, openFile } from "./phone/file-streams";
 import { dataFolder, deleteEntry } from "./phone/folders";
 import { translated } from "./phone/native-errors";
-import { sweepCopies } from "./phone/temporary";
+import { sweepCopies, takeLeftBehind } from "./phone/temporary";
 
 const ROOT = "files";
 
@@ -35,4 +35,5 @@ export const files: Files = {
   freeBytes: async () => Paths.availableDiskSpace,
   isPermanent: async () => true,
   sweepTemporary: () => translated("unknown", sweepCopies),
+  takeLeftBehind: () => translated("unknown", takeLeftBehind),
 };

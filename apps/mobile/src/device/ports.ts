@@ -14,6 +14,7 @@ import { motion } from "./motion";
 import { network } from "./network";
 import { dataFolder } from "./phone/folders";
 import { translated } from "./phone/native-errors";
+import { noteLeftBehind } from "./phone/temporary";
 import { previews } from "./previews";
 import { secrets } from "./secrets";
 import { settings } from "./settings";
@@ -25,6 +26,7 @@ export async function openPorts(): Promise<Ports> {
   // Android's manifest keeps the app out of backups. A failure here must not shut the user out
   // of the vault: the folder holds only sealed data, and the next launch tries again.
   if (platform === "ios") await vaultDevice?.excludeFromBackup(dataFolder.uri).catch(() => {});
+  await translated("unknown", noteLeftBehind).catch(() => {});
   const name = Constants.deviceName ?? (platform === "ios" ? "iPhone" : "Android");
   return {
     device: { platform, name },

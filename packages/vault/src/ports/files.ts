@@ -15,4 +15,9 @@ export interface Files {
   isPermanent(): Promise<boolean>;
   /** Deletes the plaintext that libraries leave in the app's own temporary folders. */
   sweepTemporary(): Promise<void>;
+  /**
+   * Captures and share-ins that an earlier launch never sealed. They may be the only copy, so no
+   * sweep takes them. Each is handed out once, and `release` deletes it. Only phones have any.
+   */
+  takeLeftBehind?(): Promise<{ name: string; open(): Promise<ByteSource>; release(): void }[]>;
 }

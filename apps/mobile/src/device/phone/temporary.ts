@@ -3,7 +3,6 @@ import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
 import type { ByteSource } from "@photo-vault/core";
-import type { IncomingFile } from "@photo-vault/vault";
 
 import { vaultDevice } from "../../../modules/vault-device";
 import { fillFile, openFile, writing } from "./file-streams";
@@ -44,7 +43,7 @@ const entriesOf = (folder: Directory) => (folder.exists ? folder.list() : []);
 
 const isHeld = (uri: string) => [...holds].some(({ path }) => isWithin(pathOf(uri), path));
 
-/** Keeps a file or folder from sweeps and from `unsealedFiles`. Returns what ends the hold. */
+/** Keeps a file or folder from sweeps and from `takeLeftBehind`. Returns what ends the hold. */
 export function hold(uri: string): () => void {
   const entry = { path: pathOf(uri) };
   holds.add(entry);
@@ -73,7 +72,7 @@ export function borrow(uri: string): () => void {
 }
 
 /** A pick, capture or share-in for the engine: held until it is sealed, then deleted. */
-export function incomingFile(uri: string, name: string): IncomingFile {
+export function incomingFile(uri: string, name: string) {
   return { name, open: () => openFile(uri), release: borrow(uri) };
 }
 
@@ -124,10 +123,21 @@ export function sweepCopies(): void {
   for (const folder of [...COPY_FOLDERS.map(cacheFolder), ...systemTemporary()]) sweep(folder);
 }
 
-/** Captures, recordings and share-ins that nothing holds: what a kill left before it was sealed. */
-export function unsealedFiles(): File[] {
-  return [...CAPTURE_FOLDERS.map(cacheFolder), ...shareFolders()]
+let foundAtLaunch: File[] = [];
+
+/** For the launch, when every capture, recording and share-in that is there predates this process. */
+export function noteLeftBehind(): void {
+  foundAtLaunch = [...CAPTURE_FOLDERS.map(cacheFolder), ...shareFolders()]
     .flatMap(entriesOf)
     .filter((entry) => entry instanceof File)
-    .filter(({ name, uri }) => !/^(\.|ExponentAsset-)/.test(name) && !isHeld(uri));
+    // expo-asset keeps the app's own fonts and pictures in Android's cache.
+    .filter(({ name, size }) => size > 0 && !/^(\.|ExponentAsset-)/.test(name));
+}
+
+/** Leaves out a share-in that started the app: by now it is held, or sealed and gone. */
+export function takeLeftBehind() {
+  return foundAtLaunch
+    .splice(0)
+    .filter(({ exists, uri }) => exists && !isHeld(uri))
+    .map(({ uri, name }) => incomingFile(uri, name));
 }
