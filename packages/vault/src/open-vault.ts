@@ -1,6 +1,7 @@
 import type { Cloud } from "./cloud/cloud.ts";
 import { openCloud } from "./cloud/open-cloud.ts";
 import { Imports } from "./import/imports.ts";
+import { takeInLeftBehind } from "./import/left-behind.ts";
 import { openLibrary } from "./library/library.ts";
 import type { Library } from "./library/library.ts";
 import { Removal } from "./removal/removal.ts";
@@ -17,6 +18,8 @@ export interface OpenVault extends Library {
 export async function openVault(session: Session): Promise<OpenVault> {
   const library = await openLibrary(session);
   const imports = new Imports(library);
+  // What fails here stays where it is, for the next launch.
+  await takeInLeftBehind(library).catch(() => {});
   // A full disk must not keep the vault shut. Both are tried again at the next unlock.
   await Promise.allSettled([library.trash.purgeExpired(), imports.resume()]);
   const cloud = session.account && (await openCloud(library, session.account));

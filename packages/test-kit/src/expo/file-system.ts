@@ -11,7 +11,9 @@ type Piece = string | { uri: string };
 export const uriOf = (path: string) => pathToFileURL(path).href;
 
 function join(...pieces: Piece[]): string {
-  const [first = "", ...rest] = pieces.map((piece) => (typeof piece === "string" ? piece : piece.uri));
+  const [first = "", ...rest] = pieces.map((piece) =>
+    typeof piece === "string" ? piece : piece.uri,
+  );
   if (first.startsWith("content:")) return first;
   return uriOf(paths.join(first.startsWith("/") ? first : fileURLToPath(first), ...rest));
 }

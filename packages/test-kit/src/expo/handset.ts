@@ -78,7 +78,9 @@ export class Handset {
 
   addAsset(resources: HandsetAsset["resources"], traits: Partial<HandsetAsset> = {}): string {
     const number = ++this.#added;
-    const id = this.ios ? `ph://A-${number}/L0/001` : `content://media/external/images/media/${number}`;
+    const id = this.ios
+      ? `ph://A-${number}/L0/001`
+      : `content://media/external/images/media/${number}`;
     this.assets.set(id, { id, resources, ...traits });
     return id;
   }

@@ -32,7 +32,9 @@ export function opSqliteDouble(handset: Handset) {
       return {
         async execute(sql: string, values: Values = []) {
           const rows = sqlite.prepare(sql).all(...values);
-          return { rows: rows.map((row) => Object.fromEntries(Object.entries(row).map(withArrayBuffer))) };
+          return {
+            rows: rows.map((row) => Object.fromEntries(Object.entries(row).map(withArrayBuffer))),
+          };
         },
         async executeBatch(batch: [string, (Values | Values[])?][]) {
           await setImmediate();

@@ -9,7 +9,9 @@ export async function takeInLeftBehind({ kind, ports, slot }: Library): Promise<
   if (kind === "decoy") return;
   for (const file of (await ports.files.takeLeftBehind?.()) ?? []) {
     const mime = await withOpen(file.open(), mimeOf).catch(() => "");
-    const albumId = /^(image|video)\//.test(mime) ? builtInAlbums.imported : builtInAlbums.documents;
+    const albumId = /^(image|video)\//.test(mime)
+      ? builtInAlbums.imported
+      : builtInAlbums.documents;
     await slot.arrivals.add([file], { albumId });
   }
 }

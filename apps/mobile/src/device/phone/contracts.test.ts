@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
+
+import { describe, onTestFinished } from "vitest";
+
 import { makeJpeg, platforms, startEchoServer } from "@photo-vault/test-kit";
 import * as contracts from "@photo-vault/test-kit/contracts";
 import { runContract } from "@photo-vault/test-kit/run-contract";
-import { describe, onTestFinished } from "vitest";
 
 import { launch, newHandset } from "../testing/launch";
 

@@ -21,6 +21,7 @@ export async function openFile(uri: string, onClose?: () => void): Promise<ByteS
       handle.close();
       throw new AppError("unreadable");
     }
+    let closing: Promise<void> | undefined;
     return {
       uri,
       size,
@@ -34,7 +35,7 @@ export async function openFile(uri: string, onClose?: () => void): Promise<ByteS
             return bytes;
           }),
         ),
-      close: () => inTurn(() => handle.close()).finally(onClose),
+      close: () => (closing ??= inTurn(() => handle.close()).finally(onClose)),
     };
   } catch (cause) {
     onClose?.();

@@ -71,22 +71,39 @@ async function openByLibrary(id: string, key: string): Promise<ByteSource> {
   }
 }
 
-/** PhotoKit reads only from start to end, so a resource is copied out for as long as it is open. */
-async function openByModule(id: string, key: string): Promise<ByteSource> {
+/** PhotoKit reads only from start to end, so a resource is copied out. */
+async function copyOut(id: string, key: string) {
   if (!vaultDevice) throw new AppError("unreadable");
   const asset = await vaultDevice.listResources(localIdOf(id));
   const resource = asset?.resources.find((candidate) => keyOf(candidate) === key);
   if (!resource) throw new AppError("notFound");
   const folder = scratchFolder();
   const giveBack = borrow(folder.uri);
-  const copy = new File(folder, `resource${/\.\w+$/.exec(resource.name)?.[0] ?? ""}`);
+  const { uri } = new File(folder, `resource${/\.\w+$/.exec(resource.name)?.[0] ?? ""}`);
   try {
-    await vaultDevice.exportResource(localIdOf(id), resource.type, resource.ordinal, copy.uri);
+    await vaultDevice.exportResource(localIdOf(id), resource.type, resource.ordinal, uri);
+    return { uri, giveBack };
   } catch (error) {
     giveBack();
     throw error;
   }
-  return openFile(copy.uri, giveBack);
+}
+
+const copying = new Map<string, { copy: ReturnType<typeof copyOut>; readers: number }>();
+
+/** Readers that ask while a copy is being made share it. A later one gets a fresh copy. */
+async function openByModule(id: string, key: string): Promise<ByteSource> {
+  const name = `${id} ${key}`;
+  const shared = copying.get(name) ?? {
+    copy: copyOut(id, key).finally(() => copying.delete(name)),
+    readers: 0,
+  };
+  copying.set(name, shared);
+  shared.readers += 1;
+  const { uri, giveBack } = await shared.copy;
+  return openFile(uri, () => {
+    if (--shared.readers === 0) giveBack();
+  });
 }
 
 export const iosGallery: Pick<Gallery, "describe" | "open"> = {

@@ -1,7 +1,8 @@
+import { onTestFinished, vi } from "vitest";
+
 import * as core from "@photo-vault/core";
 import { tempFolder } from "@photo-vault/test-kit";
 import { Handset, libraryDoubles, SensorsDouble } from "@photo-vault/test-kit/expo";
-import { onTestFinished, vi } from "vitest";
 
 export function newHandset(platform: Handset["platform"], state: Partial<Handset> = {}): Handset {
   const folder = tempFolder();
