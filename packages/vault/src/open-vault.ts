@@ -21,7 +21,7 @@ export async function openVault(session: Session): Promise<OpenVault> {
   // What fails here stays where it is, for the next launch.
   await takeInLeftBehind(library).catch(() => {});
   // A full disk must not keep the vault shut. Both are tried again at the next unlock.
-  await Promise.allSettled([library.trash.purgeExpired(), imports.resume()]);
+  void Promise.allSettled([library.trash.purgeExpired(), imports.resume()]);
   const cloud = session.account && (await openCloud(library, session.account));
   const removal = new Removal(library, cloud);
   void removal.resume();

@@ -17,6 +17,9 @@ export type Routes = {
   /** With a query, swiping goes through its items. */
   Viewer: { itemId: string; query?: ItemQuery };
   Trash: undefined;
+  Import: { albumId: string };
+  ImportProgress: undefined;
+  Originals: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -4,6 +4,7 @@ import type { NativeStackNavigationOptions } from "@react-navigation/native-stac
 import type { ComponentType } from "react";
 
 import { useTheme } from "../kit";
+import { useAwakeWhileWorking } from "../session/use-awake-while-working";
 import { stackScreens } from "./screens";
 import { Tabs } from "./Tabs";
 
@@ -18,6 +19,7 @@ const screens = stackScreens as Record<
 /** The screens of an open vault. */
 export function Navigator() {
   const { colors, dark } = useTheme();
+  useAwakeWhileWorking();
   const theme = {
     ...DefaultTheme,
     dark,

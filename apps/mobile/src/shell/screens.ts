@@ -1,6 +1,9 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
+import { ImportProgressScreen } from "../features/import/ImportProgressScreen";
+import { ImportScreen } from "../features/import/ImportScreen";
+import { OriginalsScreen } from "../features/import/OriginalsScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { AlbumScreen } from "../features/vault/AlbumScreen";
 import { TrashScreen } from "../features/vault/TrashScreen";
@@ -20,6 +23,9 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
   Album: { load: () => AlbumScreen },
   // The back swipe would take the viewer's own swipes.
   Viewer: { load: () => ViewerScreen, options: { animation: "fade", gestureEnabled: false } },
+  Import: { load: () => ImportScreen },
+  ImportProgress: { load: () => ImportProgressScreen },
+  Originals: { load: () => OriginalsScreen },
   Trash: { load: () => TrashScreen },
 };
 

@@ -27,20 +27,18 @@ export class Imports extends ImportQueue {
   /** Reads assets by the gallery's own ids, so that their originals can be removed afterwards. */
   async fromGallery(picks: readonly GalleryPick[], placement: Placement): Promise<ImportRow[]> {
     checkCount(picks.length);
-    return picks.length === 0 ? [] : this.add(await startBatch(this.#library, picks, placement));
+    return picks.length === 0 ? [] : this.add(startBatch(this.#library, picks, placement));
   }
 
   /** Copies from a system picker. Safe to call after a lock: the files then come in at the next unlock. */
   async fromFiles(files: readonly IncomingFile[], placement: Placement): Promise<ImportRow[]> {
     checkCount(files.length);
-    const arrivals = await this.#library.slot.arrivals.add(files, placement);
-    return this.add(arrivals.map((arrival) => this.#arrivalJob(arrival, "copy")));
+    return this.add(this.#arrive(files, placement, "copy"));
   }
 
   /** Something made in the app (a capture, scan or edit), as safely as `fromFiles`. Returns the item's id. */
   async addMade(file: IncomingFile, placement: Placement): Promise<string> {
-    const arrivals = await this.#library.slot.arrivals.add([file], placement);
-    const [row] = await this.add(arrivals.map((arrival) => this.#arrivalJob(arrival, "made")));
+    const [row] = await this.add(this.#arrive([file], placement, "made"));
     // A failed row stays, with its file, so that it can be retried.
     if (!row?.itemId) throw new AppError(row?.error ?? "unknown");
     await this.dismiss(({ id }) => id === row.id);
@@ -52,8 +50,12 @@ export class Imports extends ImportQueue {
     return this.add(entries.map((entry) => this.#entryJob(entry, placement)));
   }
 
-  /** Takes up what a lock or a kill interrupted. Resolves once it is queued. */
-  async resume(): Promise<void> {
+  /** Takes up what a lock or a kill interrupted. */
+  resume(): Promise<ImportRow[]> {
+    return this.add(this.#interrupted());
+  }
+
+  async #interrupted(): Promise<Job[]> {
     const { localKey, slot } = this.#library;
     const arrivals = [...slot.arrivals.waiting];
     const jobs = [
@@ -64,8 +66,12 @@ export class Imports extends ImportQueue {
       const entry = await slot.inbox.open<Placement>(localKey, id).catch(() => undefined);
       if (entry) jobs.push(this.#entryJob(entry, entry.note));
     }
-    // The only failure is another lock, after which this runs again.
-    this.add(jobs).catch(() => {});
+    return jobs;
+  }
+
+  async #arrive(files: readonly IncomingFile[], placement: Placement, source: "copy" | "made") {
+    const arrivals = await this.#library.slot.arrivals.add(files, placement);
+    return arrivals.map((arrival) => this.#arrivalJob(arrival, source));
   }
 
   #entryJob(entry: InboxEntry, placement: Placement): Job {

@@ -43,7 +43,8 @@ export const isFinished = (row: ImportRow): boolean =>
 
 /** Runs import jobs a few at a time, each succeeding or failing alone, and publishes their rows. */
 export class ImportQueue {
-  readonly state = createStore<{ rows: readonly ImportRow[] }>(() => ({ rows: [] }));
+  /** `preparing` counts requests whose rows are not known yet. */
+  readonly state = createStore(() => ({ rows: [] as readonly ImportRow[], preparing: 0 }));
   readonly #session: Session;
   readonly #entries = new Map<number, Entry>();
   readonly #running = new Set<Promise<unknown>>();
@@ -62,16 +63,32 @@ export class ImportQueue {
   }
 
   /** Resolves with the jobs' rows once all have ended. Throws `cancelled` if the vault locks first. */
-  async add(jobs: readonly Job[]): Promise<ImportRow[]> {
+  protected async add(planned: readonly Job[] | Promise<readonly Job[]>): Promise<ImportRow[]> {
+    const { signal } = this.#stop;
+    this.state.setState(({ preparing }) => ({ preparing: preparing + 1 }));
+    let entries: Entry[];
+    try {
+      entries = this.#enter(await planned);
+    } finally {
+      this.state.setState(({ preparing }) => ({ preparing: preparing - 1 }));
+    }
+    await this.#start(
+      entries.filter(({ row }) => !isFinished(row)),
+      signal,
+    );
+    stopIfAborted(this.#session.signal);
+    return entries.map(({ row }) => row);
+  }
+
+  #enter(jobs: readonly Job[]): Entry[] {
     stopIfAborted(this.#session.signal);
     const entries = jobs.map((job): Entry => ({
       job,
       row: { state: "waiting", ...job.row, id: this.#nextId++, progress: 0 },
     }));
     for (const entry of entries) this.#entries.set(entry.row.id, entry);
-    await this.#start(entries.filter(({ row }) => !isFinished(row)));
-    stopIfAborted(this.#session.signal);
-    return entries.map(({ row }) => row);
+    this.#publish();
+    return entries;
   }
 
   /** Stops all that is unfinished. What was stored stays. */
@@ -86,7 +103,7 @@ export class ImportQueue {
     const failed = [...this.#entries.values()].filter(({ row }) => row.state === "failed");
     for (const entry of failed)
       entry.row = { ...entry.row, state: "waiting", progress: 0, error: undefined };
-    return this.#start(failed);
+    return this.#start(failed, this.#stop.signal);
   }
 
   async idle(): Promise<void> {
@@ -101,8 +118,7 @@ export class ImportQueue {
     for (const { job } of finished) await job.onDismiss?.();
   }
 
-  async #start(entries: readonly Entry[]): Promise<void> {
-    const { signal } = this.#stop;
+  async #start(entries: readonly Entry[], signal: AbortSignal): Promise<void> {
     const run = this.#limit
       .map(entries, (entry) => this.#run(entry, signal))
       .then(() => this.#recordFailures(entries));

@@ -14,6 +14,8 @@ export interface KeptGroup {
   bytes: number;
 }
 
+const UNPROTECTED = `NOT EXISTS (SELECT 1 FROM records WHERE records.id = item_id AND album_id IN ${LIST})`;
+
 /** The gallery originals of imported items that have not been removed, and why. */
 export class Ledger {
   readonly #library: Library;
@@ -24,9 +26,7 @@ export class Ledger {
 
   /** Of the given items, or of all but the protected ones. Those being removed now are left out. */
   async kept(itemIds?: readonly string[]): Promise<KeptGroup[]> {
-    const scope = itemIds
-      ? `item_id IN ${LIST}`
-      : `item_id NOT IN (SELECT id FROM records WHERE album_id IN ${LIST})`;
+    const scope = itemIds ? `item_id IN ${LIST}` : UNPROTECTED;
     const rows = await this.#library.slot.db.query<{
       reason: KeepReason;
       ids: string;
@@ -37,6 +37,14 @@ export class Ledger {
       [listOf(itemIds ?? protectedAlbumIds)],
     );
     return rows.map((row) => ({ ...row, ids: row.ids.split(",") }));
+  }
+
+  async keptCount(): Promise<number> {
+    const [row] = await this.#library.slot.db.query<{ count: number }>(
+      `SELECT count(*) AS count FROM originals WHERE wanted = 0 AND ${UNPROTECTED}`,
+      [listOf(protectedAlbumIds)],
+    );
+    return row?.count ?? 0;
   }
 
   read(ids: readonly string[]): Promise<Original[]> {

@@ -8,6 +8,7 @@ import { builtInAlbums, syncTroubles } from "@photo-vault/vault";
 
 import { Button, Empty, errorText, LinkRow, Rows, Screen, useTranslation } from "../../kit";
 import { useVault } from "../../session/engine";
+import { ImportBanner } from "../../session/ImportBanner";
 import { applicable, isShown, SyncBanner, useAlbums, useLibrary } from "../../session/library";
 import { AlbumGrid } from "./AlbumGrid";
 import type { Filter } from "./filters";
@@ -76,6 +77,7 @@ export function VaultScreen() {
   const header = (
     <View style={styles.readable}>
       {error ? <Empty title={errorText(error)} /> : null}
+      <ImportBanner />
       {albums && <SyncBanners albumIds={albums.map(({ id }) => id)} />}
       {isEmpty && (
         <Empty hero title={t("noAlbums")} body={t("noAlbumsHelp")} action={startImport} />

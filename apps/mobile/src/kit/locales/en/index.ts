@@ -2,6 +2,7 @@ import type { ErrorCode } from "@photo-vault/core";
 
 import common from "./common.json";
 import errors from "./errors.json";
+import importing from "./import.json";
 import lock from "./lock.json";
 import settings from "./settings.json";
 import shell from "./shell.json";
@@ -15,6 +16,7 @@ export const en = {
   viewer,
   welcome,
   lock,
+  import: importing,
   shell,
   settings,
   errors: errors satisfies Record<ErrorCode, string>,

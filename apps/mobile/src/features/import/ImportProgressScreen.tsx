@@ -1,0 +1,96 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { space } from "@photo-vault/design";
+import { isFinished } from "@photo-vault/vault";
+
+import { Button, Screen, useTranslation } from "../../kit";
+import type { ScreenProps } from "../../navigation/routes";
+import { useVault } from "../../session/engine";
+import { useLibrary } from "../../session/library";
+import { ImportRowView } from "./ImportRowView";
+import { ImportTotals } from "./ImportTotals";
+import { RemovalQuestion } from "./RemovalQuestion";
+import { RemovalSummary } from "./RemovalSummary";
+
+export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress">) {
+  const { t } = useTranslation(["import", "common"]);
+  const { imports, removal } = useVault();
+  const { rows, preparing } = useStore(imports.state);
+  const removing = useStore(removal.state, ({ phase }) => phase !== "idle");
+  const [answered, setAnswered] = useState(false);
+
+  const finished = preparing === 0 && rows.every(isFinished);
+  const itemIds = useMemo(
+    () => (finished ? rows.flatMap((row) => row.itemId ?? []) : []),
+    [finished, rows],
+  );
+  const kept = useLibrary(itemIds.join(), () => removal.ledger.kept(itemIds));
+  const groups = finished ? kept.data : undefined;
+  const question = answered ? undefined : groups?.find(({ reason }) => reason === "notAsked");
+  const copies = rows.filter((row) => row.source === "copy" && row.itemId).length;
+
+  const done = async () => {
+    navigation.goBack();
+    await imports.dismiss();
+  };
+  const remove = (ids: string[]) => {
+    setAnswered(true);
+    return removal.remove(ids);
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      testID="import-progress"
+      title={t("title")}
+      actions={
+        finished ? (
+          groups && (
+            <Button kind="plain" testID="import-done" label={t("common:done")} onPress={done} />
+          )
+        ) : (
+          <Button
+            kind="plain"
+            testID="import-cancel"
+            label={t("common:cancel")}
+            onPress={() => imports.cancel()}
+          />
+        )
+      }
+    >
+      <FlashList
+        data={rows}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => <ImportRowView row={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ImportTotals rows={rows} finished={finished} onRetry={() => imports.retry()} />
+            {question && !removing && (
+              <RemovalQuestion
+                group={question}
+                onRemove={() => remove(question.ids)}
+                onKeep={() => setAnswered(true)}
+              />
+            )}
+            {groups && (!question || removing) && (
+              <RemovalSummary itemIds={itemIds} groups={groups} copies={copies} />
+            )}
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: space.lg,
+    paddingHorizontal: space.page,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
+});

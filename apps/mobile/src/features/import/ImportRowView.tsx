@@ -1,0 +1,79 @@
+import Check from "lucide-react-native/icons/check";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Copy from "lucide-react-native/icons/copy";
+import Lock from "lucide-react-native/icons/lock";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { size, space } from "@photo-vault/design";
+import type { ImportRow } from "@photo-vault/vault";
+
+import { Icon, makeStyles, ProgressBar, Text, useTranslation } from "../../kit";
+import { useVault } from "../../session/engine";
+import { useLibrary } from "../../session/library";
+import { stageOf } from "./row-status";
+
+const marks = {
+  waiting: [Clock, "tertiary"],
+  working: [Lock, "secondary"],
+  stored: [Check, "secondary"],
+  duplicate: [Copy, "secondary"],
+  uploading: [CloudUpload, "secondary"],
+  backedUp: [CloudCheck, "success"],
+  backupFailed: [CloudOff, "warning"],
+  overQuota: [CloudOff, "warning"],
+  videoNeedsPlan: [CloudOff, "warning"],
+  verified: [ShieldCheck, "success"],
+  removed: [ShieldCheck, "success"],
+  failed: [CircleAlert, "danger"],
+} as const;
+
+export function ImportRowView({ row }: { row: ImportRow }) {
+  const styles = useStyles();
+  const { t } = useTranslation(["import", "errors"]);
+  const { items, removal } = useVault();
+  const { itemId = "" } = row;
+  const item = useLibrary(itemId, async () => (itemId ? items.rows([itemId]) : [])).data?.[0];
+  const stage = useStore(removal.state, (state) =>
+    row.state === "failed" ? "failed" : stageOf({ ...row, state: row.state }, item, state),
+  );
+  const [icon, tone] = marks[stage];
+  return (
+    <View testID="import-row" style={styles.row}>
+      <View style={styles.words}>
+        <Text numberOfLines={1} ellipsizeMode="middle">
+          {row.name}
+        </Text>
+        <Text variant="caption" tone={stage === "failed" ? "danger" : "secondary"}>
+          {stage === "failed" ? t(`errors:${row.error ?? "unknown"}`) : t(`row.${stage}`)}
+        </Text>
+      </View>
+      {stage === "working" ? (
+        <View style={styles.bar}>
+          <ProgressBar value={row.progress} label={row.name} />
+        </View>
+      ) : (
+        <Icon icon={icon} tone={tone} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    marginHorizontal: space.page,
+    paddingVertical: space.sm,
+    borderTopWidth: size.border,
+    borderTopColor: colors.divider,
+  },
+  words: { flex: 1 },
+  bar: { width: 64 },
+}));

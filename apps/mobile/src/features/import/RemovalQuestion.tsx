@@ -1,0 +1,36 @@
+import type { KeptGroup } from "@photo-vault/vault";
+
+import { Button, Text, useTranslation } from "../../kit";
+import { Card } from "./Card";
+import { useRemovalTerms } from "./use-removal-terms";
+
+export function RemovalQuestion(props: {
+  group: KeptGroup;
+  onRemove: () => unknown;
+  onKeep: () => void;
+}) {
+  const { t } = useTranslation("import");
+  const [amount, ...terms] = useRemovalTerms(props.group);
+  return (
+    <Card
+      testID="removal-question"
+      buttons={
+        <>
+          <Button
+            kind="primary"
+            testID="remove-originals"
+            label={t("question.remove")}
+            onPress={props.onRemove}
+          />
+          <Button testID="keep-originals" label={t("question.keep")} onPress={props.onKeep} />
+        </>
+      }
+    >
+      <Text variant="title" role="heading">
+        {t("question.title")}
+      </Text>
+      <Text>{amount}</Text>
+      <Text tone="secondary">{terms.join(" ")}</Text>
+    </Card>
+  );
+}
