@@ -2,11 +2,13 @@ import { BufferTarget, CanvasSource, Mp4OutputFormat, Output } from "mediabunny"
 
 // What the adapter tests reach from inside the browser, as `lab`.
 import * as core from "@photo-vault/core";
+import { cleanFile } from "@photo-vault/vault";
 
 import { galleryPicker } from "../../../apps/mobile/src/device/gallery-picker.web.ts";
 import { mediaUrls } from "../../../apps/mobile/src/device/media-url.web.ts";
 import { openPorts } from "../../../apps/mobile/src/device/ports.web.ts";
 import { saveOut } from "../../../apps/mobile/src/device/save-out.web.ts";
+import { runContracts } from "./contracts.js";
 
 const colours = { red: "#f00", green: "#0f0", blue: "#00f", white: "#fff" };
 
@@ -69,6 +71,7 @@ const opening = openPorts();
 opening.catch(() => {});
 globalThis.lab = {
   ...core,
+  cleanFile,
   opening,
   galleryPicker,
   mediaUrls,
@@ -77,5 +80,6 @@ globalThis.lab = {
   makeVideo,
   putInFolder,
   quartersOf,
+  runContracts,
   never: new AbortController().signal,
 };

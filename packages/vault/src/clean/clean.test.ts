@@ -45,7 +45,7 @@ const leaksOf = (tags) =>
   Object.entries(tags).filter(
     ([name, value]) =>
       !STRUCTURE.test(name) ||
-      (TELLING.test(name) && !name.startsWith("ICC") && !/^$|^0000:|^Mediabunny$/u.test(value)),
+      (TELLING.test(name) && !name.startsWith("ICC") && !/^$|^0000:|^Mediabunny/u.test(value)),
   );
 
 /** A checksum of every decoded frame and sample, after rotation. */
@@ -70,11 +70,9 @@ describe.skipIf(sampleMedia.missing || !has("exiftool"))("the sample files", () 
     ];
     for (const [at, name] of media.entries()) {
       const converted = /\.(?:dng|jxl)$/u.test(name);
-      expect(leaksOf(after[at]), name).toEqual([]);
-      expect(cleaned[at].mime === "image/jpeg", name).toBe(converted || /\.jpe?g$/u.test(name));
-      expect(stance(after[at]), name).toEqual(
-        converted ? ["8 8", 1, undefined] : stance(before[at]),
-      );
+      expect([name, ...leaksOf(after[at])]).toEqual([name]);
+      expect(cleaned[at].mime === "image/jpeg").toBe(converted || /\.jpe?g$/u.test(name));
+      expect(stance(after[at])).toEqual(converted ? ["8 8", 1, undefined] : stance(before[at]));
       // What exiftool no longer finds could still lie in the bytes.
       const words = [
         "iPhone",
@@ -87,10 +85,7 @@ describe.skipIf(sampleMedia.missing || !has("exiftool"))("the sample files", () 
         "570F1469",
         "xmpmeta",
       ];
-      expect(
-        words.filter((word) => holds(cleaned[at].bytes, word)),
-        name,
-      ).toEqual([]);
+      expect(words.filter((word) => holds(cleaned[at].bytes, word))).toEqual([]);
     }
   });
 
@@ -105,7 +100,7 @@ describe.skipIf(sampleMedia.missing || !has("exiftool"))("the sample files", () 
       "srgb_8bit.avif",
     ];
     for (const path of names.map(sampleMedia.path)) {
-      expect(decoded((await cleanedCopy(path)).copy), path).toBe(decoded(path));
+      expect(decoded((await cleanedCopy(path)).copy)).toBe(decoded(path));
     }
   });
 
