@@ -35,6 +35,7 @@ export class Handset {
   /** Paths, relative to the sandbox, that the native module was asked about. */
   readonly flushed = new Set<string>();
   readonly notBackedUp = new Set<string>();
+  readonly networkListeners = new Set<(state: object) => void>();
   readonly shared: { name: string; bytes: Uint8Array }[] = [];
 
   nativeModule: "present" | "absent" | "failing" = "present";

@@ -70,7 +70,12 @@ export function libraryDoubles(handset: Handset, sensors: SensorsDouble): Record
       getEnrolledLevelAsync: async () => 3,
     },
     "expo-media-library": mediaLibraryDouble(handset),
-    "expo-network": { addNetworkStateListener: () => ({ remove() {} }) },
+    "expo-network": {
+      addNetworkStateListener(listener: (state: object) => void) {
+        handset.networkListeners.add(listener);
+        return { remove: () => handset.networkListeners.delete(listener) };
+      },
+    },
     "expo-secure-store": secureStoreDouble(handset),
     "expo-sensors": { Accelerometer: sensors.Accelerometer, DeviceMotion: sensors.DeviceMotion },
     "expo-sharing": {
