@@ -4,10 +4,9 @@ import { useEffect } from "react";
 import type { ReactElement, ReactNode } from "react";
 
 import { Chips, Empty, errorText, IconButton, Screen, useTranslation } from "../../kit";
-import { ItemActionBar, ItemGrid, useItemList } from "../../session/library";
+import { ItemActionBar, ItemGrid, useItemList, useSelection } from "../../session/library";
 import { filterNames, filters } from "./filters";
 import type { Filter } from "./filters";
-import { useSelection } from "./use-selection";
 
 interface FilterProps {
   filter: Filter;

@@ -19,9 +19,8 @@ import {
   useTranslation,
 } from "../../kit";
 import { useVault } from "../../session/engine";
-import { ItemGrid, useLibrary } from "../../session/library";
+import { ItemGrid, useLibrary, useSelection } from "../../session/library";
 import { StealthButton } from "./HeaderButtons";
-import { useSelection } from "./use-selection";
 
 export function TrashScreen() {
   const { t } = useTranslation("vault");

@@ -11,10 +11,9 @@ import type { Item, ItemRow } from "@photo-vault/vault";
 
 import { Icon, Picture, Tap, useFocused, useTranslation } from "../../kit";
 import { useVault } from "../../session/engine";
-import { usePreview } from "../../session/library";
+import { loadClip, loadPhoto, useMedia, usePreview } from "../../session/library";
 import { Clip } from "./Clip";
 import { Notice } from "./Notice";
-import { loadClip, loadPhoto, useMedia } from "./use-media";
 
 interface PageProps {
   row: ItemRow;

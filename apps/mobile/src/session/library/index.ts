@@ -10,3 +10,6 @@ export { Thumbnail, useStealth } from "./Thumbnail";
 export { useAlbums, useItemList, useLibrary } from "./use-library";
 export { usePreview } from "./use-preview";
 export { SyncBanner, troubleOf } from "./SyncBanner";
+export { deleteAlbum, moveAlbum, renameAlbum } from "./album-edits";
+export { loadClip, loadPhoto, useMedia } from "./use-media";
+export { useSelection } from "./use-selection";
