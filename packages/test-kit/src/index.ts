@@ -12,3 +12,4 @@ export * from "./phone/phone.ts";
 export * from "./node/echo-server.ts";
 export * from "./device.ts";
 export * from "./server.ts";
+export * from "./fixtures/many-items.ts";

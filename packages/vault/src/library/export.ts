@@ -19,16 +19,23 @@ export interface OutgoingFile {
 /** Takes one item's files at a time, so that a Live Photo stays a pair. Overwrites nothing. */
 export type Destination = (files: readonly OutgoingFile[], signal: AbortSignal) => Promise<void>;
 
-/** One part's plain bytes, fetched from the cloud first if this device does not hold them. */
-export async function openOriginal(vault: Vault, item: Item, part: Part): Promise<ByteSource> {
+async function orFromCloud<Result>(vault: Vault, item: Item, cause: ErrorCode, read: () => Promise<Result>) {
   try {
-    return await vault.items.open(item, part);
+    return await read();
   } catch (error) {
-    if (!vault.cloud || !["notFound", "damaged"].includes(codeOf(error))) throw error;
+    if (!vault.cloud || codeOf(error) !== cause) throw error;
     await vault.cloud.download(item);
-    return vault.items.open(item, part);
+    return read();
   }
 }
+
+/** One part's plain bytes, fetched from the cloud first if this device does not hold them. */
+export const openOriginal = (vault: Vault, item: Item, part: Part): Promise<ByteSource> =>
+  orFromCloud(vault, item, "notFound", () => vault.items.open(item, part));
+
+/** Damage shows only while reading. `read` then starts again, on the cloud's copy. */
+export const withMending = <Result>(vault: Vault, item: Item, read: () => Promise<Result>) =>
+  orFromCloud(vault, item, "damaged", read);
 
 /** Every part of the item exactly as it was imported. */
 const originalsOf = (vault: Vault, item: Item): OutgoingFile[] =>
@@ -55,6 +62,12 @@ interface ExportResult {
 /** After one of these every further item would fail the same way. */
 const hopeless: ErrorCode[] = ["diskFull", "noPermission"];
 
+async function send(vault: Vault, item: Item, job: ExportJob, signal: AbortSignal) {
+  const attempt = async () =>
+    job.destination((await job.filesOf?.(item)) ?? originalsOf(vault, item), signal);
+  await withMending(vault, item, attempt);
+}
+
 /** Saves originals one item at a time. An item fails alone; cancelling or a lock throws. */
 export async function exportItems(
   vault: Vault,
@@ -71,11 +84,7 @@ export async function exportItems(
       for (const signal of signals) stopIfAborted(signal);
       job.onProgress?.(index);
       try {
-        const item = await vault.items.get(id);
-        await job.destination(
-          (await job.filesOf?.(item)) ?? originalsOf(vault, item),
-          either.signal,
-        );
+        await send(vault, await vault.items.get(id), job, either.signal);
         result.saved += 1;
       } catch (error) {
         const code = codeOf(error);

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { AppError, limits, readAll, stopIfAborted, withOpen } from "@photo-vault/core";
-import { openOriginal } from "@photo-vault/vault";
+import { AppError, limits, readExactly, stopIfAborted, withOpen } from "@photo-vault/core";
+import type { ByteSource } from "@photo-vault/core";
+import { openOriginal, withMending } from "@photo-vault/vault";
 import type { Item, OpenVault, Part } from "@photo-vault/vault";
 
 import { mediaUrls } from "../../device/media-url";
@@ -23,20 +24,19 @@ export async function loadPhoto(
   const pixels = (item.width ?? 0) * (item.height ?? 0);
   if (pixels > limits.previewPixels) throw new AppError("unsupportedType");
   const asItIs = !redraw && part.size <= IN_MEMORY_BYTES && pixels <= IN_MEMORY_PIXELS;
-  const opening = openOriginal(vault, item, part);
-  const bytes = asItIs
-    ? await readAll(opening)
-    : await withOpen(opening, async (source) => {
-        stopIfAborted(signal);
-        return (await vault.ports.previews.render(source, part.mime, RENDERED_EDGE))?.jpeg;
-      });
+  const read = async (source: ByteSource) => {
+    stopIfAborted(signal);
+    if (asItIs) return readExactly(source, 0, source.size);
+    return (await vault.ports.previews.render(source, part.mime, RENDERED_EDGE))?.jpeg;
+  };
+  const bytes = await withMending(vault, item, () => withOpen(openOriginal(vault, item, part), read));
   stopIfAborted(signal);
   if (!bytes) throw new AppError("unsupportedType");
   return mediaUrls.ofBytes(bytes, asItIs ? part.mime : "image/jpeg");
 }
 
 export async function loadClip(vault: OpenVault, item: Item, part: Part, signal: AbortSignal) {
-  return mediaUrls.ofSource(await openOriginal(vault, item, part), part.mime, signal);
+  return withMending(vault, item, async () => mediaUrls.ofSource(await openOriginal(vault, item, part), part.mime, signal));
 }
 
 /** Loads something to show whenever `key` changes, and lets go of it after. Null loads nothing. */
