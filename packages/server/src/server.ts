@@ -2,6 +2,7 @@ import { tierQuotas, vaultEvents } from "@photo-vault/core";
 import type { Tier } from "@photo-vault/core";
 
 import { serveDevices } from "./accounts/devices.ts";
+import { servePeople } from "./accounts/people.ts";
 import { serveAccounts } from "./accounts/routes.ts";
 import { removeDoomed } from "./blobs/deletion.ts";
 import { findBlob, pieceKey } from "./blobs/pieces.ts";
@@ -23,7 +24,7 @@ import { serveSync } from "./sync/routes.ts";
 
 const SWEEP_MS = 60_000;
 
-const areas = [serveAccounts, serveDevices, serveBlobs, serveSync, serveSockets];
+const areas = [serveAccounts, serveDevices, servePeople, serveBlobs, serveSync, serveSockets];
 
 export interface ServerOptions extends StorageOptions {
   /** The address that devices use. Setting it ends local mode. */

@@ -32,3 +32,4 @@ export { outgoingFiles, type SharedFile } from "./clean/outgoing.ts";
 export * from "./library/export.ts";
 export * from "./library/overview.ts";
 export * from "./library/watch.ts";
+export type { People, PinnedPerson } from "./people/people.ts";

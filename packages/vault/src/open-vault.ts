@@ -4,6 +4,7 @@ import { Imports } from "./import/imports.ts";
 import { takeInLeftBehind } from "./import/left-behind.ts";
 import { openLibrary } from "./library/library.ts";
 import type { Library } from "./library/library.ts";
+import { People } from "./people/people.ts";
 import { Removal } from "./removal/removal.ts";
 import type { Session } from "./session.ts";
 
@@ -13,6 +14,7 @@ export interface OpenVault extends Library {
   removal: Removal;
   /** Only an account vault has one. */
   cloud?: Cloud;
+  people?: People;
 }
 
 export async function openVault(session: Session): Promise<OpenVault> {
@@ -25,5 +27,6 @@ export async function openVault(session: Session): Promise<OpenVault> {
   const cloud = session.account && (await openCloud(library, session.account));
   const removal = new Removal(library, cloud);
   void removal.resume();
-  return { ...library, imports, removal, cloud };
+  const people = session.account && new People(library, session.account);
+  return { ...library, imports, removal, cloud, people };
 }

@@ -3,6 +3,7 @@ import { Arrivals, IMPORT_PURPOSE } from "../import/arrivals.ts";
 import { importTables } from "../import/tables.ts";
 import { Inbox, inboxTables } from "../inbox/inbox.ts";
 import { libraryTables } from "../library/tables.ts";
+import { peopleTables } from "../people/people.ts";
 import type { Database, Ports } from "../ports/index.ts";
 import { originalTables } from "../removal/originals.ts";
 import { migrate } from "./migrate.ts";
@@ -27,6 +28,7 @@ const areas = {
   imports: importTables,
   originals: originalTables,
   cloud: cloudTables,
+  people: peopleTables,
 };
 
 /** Call once a launch for each slot. */
