@@ -51,12 +51,12 @@ export function Chips<Value>({ options, value, onChange, inset }: ChipsProps<Val
 
 const useStyles = makeStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: space.sm },
+  row: { gap: 6 },
   inset: { paddingHorizontal: space.page },
   target: { minHeight: size.touch, minWidth: size.touch, justifyContent: "center" },
   chip: {
     alignItems: "center",
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radius.round,
     borderWidth: size.border,

@@ -20,6 +20,7 @@ function formatWith(options: Intl.DateTimeFormatOptions, time: number): string {
 const dateStyles = {
   date: { year: "numeric", month: "short", day: "numeric" },
   month: { year: "numeric", month: "long" },
+  shortMonth: { year: "numeric", month: "short" },
   time: { hour: "numeric", minute: "2-digit" },
   dateTime: { year: "numeric", month: "short", day: "numeric", hour: "numeric", minute: "2-digit" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

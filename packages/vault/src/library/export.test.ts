@@ -23,7 +23,9 @@ test("a Live Photo leaves as its pair, byte for byte", async () => {
   const device = await Device.demo();
   const still = { name: "IMG_1.HEIC", bytes: makeHeic() };
   const clip = { name: "IMG_1.MOV", bytes: makeMov() };
-  const ids = await device.importAssets([device.phone.gallery.add([still, { ...clip, role: "clip" }])]);
+  const ids = await device.importAssets([
+    device.phone.gallery.add([still, { ...clip, role: "clip" }]),
+  ]);
   const out = folder();
 
   expect(await exportItems(device.vault, ids, out)).toEqual({ saved: 1, failed: [] });

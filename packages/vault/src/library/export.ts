@@ -19,7 +19,12 @@ export interface OutgoingFile {
 /** Takes one item's files at a time, so that a Live Photo stays a pair. Overwrites nothing. */
 export type Destination = (files: readonly OutgoingFile[], signal: AbortSignal) => Promise<void>;
 
-async function orFromCloud<Result>(vault: Vault, item: Item, cause: ErrorCode, read: () => Promise<Result>) {
+async function orFromCloud<Result>(
+  vault: Vault,
+  item: Item,
+  cause: ErrorCode,
+  read: () => Promise<Result>,
+) {
   try {
     return await read();
   } catch (error) {

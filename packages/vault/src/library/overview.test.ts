@@ -37,8 +37,14 @@ test.each([
 test("undoing a move sends each item back to its own album", async () => {
   const device = await Device.demo();
   const { vault } = device;
-  const [a, b] = [await vault.albums.create("photos", "A"), await vault.albums.create("photos", "B")];
-  const [loose, filed] = [await device.importPhotos(2), await device.importPhotos(1, { albumId: a })];
+  const [a, b] = [
+    await vault.albums.create("photos", "A"),
+    await vault.albums.create("photos", "B"),
+  ];
+  const [loose, filed] = [
+    await device.importPhotos(2),
+    await device.importPhotos(1, { albumId: a }),
+  ];
 
   const undo = await moveItems(vault, [...loose, ...filed], b);
   expect(await itemIdsIn(vault, [b])).toHaveLength(3);
@@ -60,6 +66,8 @@ test("an album is not called synced while the server refuses one item, and the c
   await device.cloud.sync();
 
   expect(await overviewOf(vault, "imported")).toMatchObject({ syncState: "localOnly" });
-  expect(await syncTroubles(vault, ["imported"])).toEqual([{ trouble: "videoNeedsPlan", count: 1 }]);
+  expect(await syncTroubles(vault, ["imported"])).toEqual([
+    { trouble: "videoNeedsPlan", count: 1 },
+  ]);
   expect(await syncTroubles(vault, ["documents"])).toEqual([]);
 });

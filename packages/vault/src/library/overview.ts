@@ -15,6 +15,8 @@ export interface AlbumOverview extends AlbumSummary {
   syncState: SyncState | null;
 }
 
+const COVER_CANDIDATES = 4;
+
 const mostPressingFirst: SyncState[] = ["error", "uploading", "localOnly", "synced", "offloaded"];
 
 export async function albumOverviews(library: Library, section: Section): Promise<AlbumOverview[]> {
@@ -37,7 +39,7 @@ export async function albumOverviews(library: Library, section: Section): Promis
   });
 }
 
-/** The chosen cover while it is still in the album, or else the newest item. */
+/** The chosen cover while it is still in the album, or else the newest item that has a picture. */
 export async function coverOf(
   { items }: Library,
   { coverItemId, familyIds }: Pick<AlbumOverview, "coverItemId" | "familyIds">,
@@ -45,8 +47,9 @@ export async function coverOf(
   const [chosen] = coverItemId ? await items.rows([coverItemId]) : [];
   if (chosen?.deletedAt === null && familyIds.includes(chosen.albumId)) return chosen.id;
   for (const albumId of familyIds) {
-    const [newest] = await items.page({ albumIds: [albumId] }, 1);
-    if (newest) return newest.id;
+    const newest = await items.page({ albumIds: [albumId] }, COVER_CANDIDATES);
+    for (const { id } of newest) if ((await items.get(id)).preview) return id;
+    if (newest[0]) return newest[0].id;
   }
   return null;
 }

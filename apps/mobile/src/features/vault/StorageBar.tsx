@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { space } from "@photo-vault/design";
 import type { Cloud } from "@photo-vault/vault";
 
 import { formatBytes, ProgressBar, Text, useTranslation } from "../../kit";
@@ -48,4 +47,4 @@ export function StorageBar() {
   );
 }
 
-const styles = StyleSheet.create({ bar: { flex: 1, gap: 6, paddingRight: space.sm } });
+const styles = StyleSheet.create({ bar: { flex: 1, gap: 6 } });

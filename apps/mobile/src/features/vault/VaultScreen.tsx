@@ -84,14 +84,16 @@ export function VaultScreen() {
       )}
     </View>
   );
+  const footer = (
+    <View style={styles.footer}>
+      <StorageBar />
+      {top.length > 0 && <Button kind="primary" icon={ImagePlus} {...startImport} />}
+    </View>
+  );
   return (
-    <Screen wide scroll={false} {...frame}>
+    <Screen wide scroll={false} footer={footer} {...frame}>
       {top.length > 0 && <FilterChips {...chips} />}
       <AlbumGrid albums={top} header={header} footer={albums ? <Places /> : <View />} />
-      <View style={styles.footer}>
-        <StorageBar />
-        {top.length > 0 && <Button kind="primary" icon={ImagePlus} {...startImport} />}
-      </View>
     </Screen>
   );
 }
@@ -99,15 +101,5 @@ export function VaultScreen() {
 const styles = StyleSheet.create({
   readable: { maxWidth: size.readable },
   banner: { paddingBottom: space.md },
-  footer: {
-    width: "100%",
-    maxWidth: size.readable,
-    minHeight: size.touch,
-    alignSelf: "center",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    paddingHorizontal: space.page,
-    paddingTop: space.sm,
-  },
+  footer: { flexDirection: "row", alignItems: "center", gap: space.md },
 });

@@ -1,7 +1,13 @@
 import { useEffect, useRef } from "react";
-import type { KeyboardEvent } from "react";
+import type { KeyboardEvent, UIEvent } from "react";
 
 import type { DialogProps } from "./Dialog";
+
+/** Focusing a field while the sheet still slides in makes a browser scroll the sheet's frame. */
+function undoFocusScroll({ target }: UIEvent) {
+  if (target instanceof Element && getComputedStyle(target).overflowY === "hidden")
+    target.scrollTop = 0;
+}
 
 /** Holds the keyboard's focus inside a sheet, and gives it back on closing. */
 export function Dialog({ label, onClose, children }: DialogProps) {
@@ -36,6 +42,7 @@ export function Dialog({ label, onClose, children }: DialogProps) {
       aria-modal
       aria-label={label}
       tabIndex={-1}
+      onScrollCapture={undoFocusScroll}
       onKeyDownCapture={closeOnEscape}
       style={{ position: "absolute", inset: 0, overflow: "clip", outline: "none" }}
     >

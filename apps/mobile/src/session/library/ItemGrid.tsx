@@ -10,9 +10,9 @@ import type { ItemRow } from "@photo-vault/vault";
 
 import { chooseOption, useContentWidth, useTranslation } from "../../kit";
 import { layOut, withRange } from "./grid-model";
-import type { Line } from "./grid-model";
+import type { Line, Stretch } from "./grid-model";
 import { ItemTile } from "./ItemTile";
-import { MonthHeading, monthName } from "./MonthHeading";
+import { MonthHeadings, monthName } from "./MonthHeadings";
 import { useDragSelect } from "./use-drag-select";
 import { useTouchHold } from "./use-touch-hold";
 
@@ -40,7 +40,7 @@ export function ItemGrid(props: ItemGridProps) {
   const area = useRef<ComponentRef<typeof View>>(null);
   const layout = useMemo(() => layOut(rows, width, byMonth), [rows, width, byMonth]);
   const headings = useMemo(
-    () => layout.lines.flatMap((line, index) => (line.kind === "heading" ? index : [])),
+    () => layout.lines.flatMap((line, index) => (line.months ? index : [])),
     [layout],
   );
   const { gesture, isHeld } = useDragSelect({ list, rows, layout, selected, onSelect });
@@ -58,26 +58,24 @@ export function ItemGrid(props: ItemGridProps) {
   const onPress = useCallback((row: ItemRow) => press.current?.(row), []);
 
   async function jump() {
-    const options = headings.map((index) => ({
-      value: index,
-      label: monthName(rows[layout.lines[index]?.start ?? 0]),
-    }));
+    const options = layout.lines.flatMap(({ months = [] }, value) =>
+      months.map(({ start }) => ({ value, label: monthName(rows[start]) })),
+    );
     const index = await chooseOption({ title: t("goToMonth"), options });
     if (index !== null) await list.current?.scrollToIndex({ index, animated: false });
   }
 
-  function renderHeading({ start, end }: Line) {
-    const all = selected !== null && rows.slice(start, end).every(({ id }) => selected.has(id));
-    const toggle = () => selected && onSelect?.(withRange(selected, rows, [start, end - 1], !all));
-    const canJump = headings.length > 1 && rows.length >= JUMP_FROM_ITEMS;
-    return (
-      <MonthHeading
-        name={monthName(rows[start])}
-        onJump={canJump ? () => void jump() : undefined}
-        choice={selected ? { all, toggle } : undefined}
-      />
-    );
-  }
+  const canJump = headings.length > 1 && rows.length >= JUMP_FROM_ITEMS;
+  const renderHeadings = (months: Stretch[]) => (
+    <MonthHeadings
+      rows={rows}
+      months={months}
+      edge={layout.edge}
+      selected={selected}
+      onSelect={onSelect}
+      onJump={canJump ? () => void jump() : undefined}
+    />
+  );
 
   const renderTiles = ({ start, end }: Line) => (
     <View style={styles.line}>
@@ -100,10 +98,8 @@ export function ItemGrid(props: ItemGridProps) {
         <FlashList
           ref={list}
           data={layout.lines}
-          getItemType={(line) => line.kind}
-          renderItem={({ item }) =>
-            item.kind === "heading" ? renderHeading(item) : renderTiles(item)
-          }
+          getItemType={(line) => (line.months ? "headings" : "tiles")}
+          renderItem={({ item }) => (item.months ? renderHeadings(item.months) : renderTiles(item))}
           stickyHeaderIndices={headings}
           maintainVisibleContentPosition={NO_ANCHORING}
           ListHeaderComponent={props.header}

@@ -4,12 +4,16 @@ import type { ItemRow } from "@photo-vault/vault";
 const TARGET_EDGE = 124;
 export const HEADING_HEIGHT = size.touch;
 
-/** A stretch of the rows: one line of tiles, or the whole month that a heading stands for. */
-export interface Line {
-  kind: "heading" | "tiles";
+/** Rows by index, from `start` to just before `end`. */
+export interface Stretch {
   start: number;
   end: number;
+}
+
+export interface Line extends Stretch {
   top: number;
+  /** Present on a line of headings, whose stretch is all that they stand for. */
+  months?: Stretch[];
 }
 
 export interface GridLayout {
@@ -34,6 +38,18 @@ function monthEnd(rows: readonly ItemRow[], start: number): number {
   return end;
 }
 
+/** Months with only a tile or two stand side by side, or a sparse album would be one thin column. */
+function monthsSharingLine(rows: readonly ItemRow[], start: number, columns: number): Stretch[] {
+  const months: Stretch[] = [];
+  for (let at = start; at < rows.length && at - start < columns;) {
+    const end = monthEnd(rows, at);
+    if (months.length > 0 && end - start > columns) break;
+    months.push({ start: at, end });
+    at = end;
+  }
+  return months;
+}
+
 /** Tiles are square because a picture's shape is sealed, and the layout must decrypt nothing. */
 export function layOut(rows: readonly ItemRow[], width: number, byMonth: boolean): GridLayout {
   const columns = Math.max(3, Math.round(width / (width > 900 ? 1.3 * TARGET_EDGE : TARGET_EDGE)));
@@ -41,13 +57,14 @@ export function layOut(rows: readonly ItemRow[], width: number, byMonth: boolean
   const lines: Line[] = [];
   let top = 0;
   for (let start = 0, end = 0; start < rows.length; start = end) {
-    end = byMonth ? monthEnd(rows, start) : rows.length;
-    if (byMonth) {
-      lines.push({ kind: "heading", start, end, top });
+    const months = byMonth ? monthsSharingLine(rows, start, columns) : undefined;
+    end = months?.at(-1)?.end ?? rows.length;
+    if (months) {
+      lines.push({ months, start, end, top });
       top += HEADING_HEIGHT;
     }
     for (let at = start; at < end; at += columns) {
-      lines.push({ kind: "tiles", start: at, end: Math.min(end, at + columns), top });
+      lines.push({ start: at, end: Math.min(end, at + columns), top });
       top += edge + size.gutter;
     }
   }
@@ -68,7 +85,7 @@ export function rowIndexAt(
   }
   const line = lines[low];
   if (!line) return { index: -1, exact: false };
-  if (line.kind === "heading") return { index: Math.max(0, line.start - 1), exact: false };
+  if (line.months) return { index: Math.max(0, line.start - 1), exact: false };
   const index = line.start + Math.max(0, Math.floor(x / (edge + size.gutter)));
   const exact = index < line.end && y >= line.top && y <= line.top + edge + size.gutter;
   return { index: Math.min(index, line.end - 1), exact };

@@ -29,14 +29,18 @@ export async function loadPhoto(
     if (asItIs) return readExactly(source, 0, source.size);
     return (await vault.ports.previews.render(source, part.mime, RENDERED_EDGE))?.jpeg;
   };
-  const bytes = await withMending(vault, item, () => withOpen(openOriginal(vault, item, part), read));
+  const bytes = await withMending(vault, item, () =>
+    withOpen(openOriginal(vault, item, part), read),
+  );
   stopIfAborted(signal);
   if (!bytes) throw new AppError("unsupportedType");
   return mediaUrls.ofBytes(bytes, asItIs ? part.mime : "image/jpeg");
 }
 
 export async function loadClip(vault: OpenVault, item: Item, part: Part, signal: AbortSignal) {
-  return withMending(vault, item, async () => mediaUrls.ofSource(await openOriginal(vault, item, part), part.mime, signal));
+  return withMending(vault, item, async () =>
+    mediaUrls.ofSource(await openOriginal(vault, item, part), part.mime, signal),
+  );
 }
 
 /** Loads something to show whenever `key` changes, and lets go of it after. Null loads nothing. */
