@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import type { Usage } from "@photo-vault/core";
+import type { ErrorCode, Usage } from "@photo-vault/core";
 
 import type { Item } from "../library/model.ts";
 
@@ -8,6 +8,10 @@ export interface CloudStatus {
   /** The last answer, kept across restarts. */
   usage: Usage | null;
   reachable: boolean;
+  /** This device's own setting. */
+  offload: boolean;
+  /** What stopped the last round of downloading or offloading. */
+  stalled: ErrorCode | null;
 }
 
 /** Backup and sync for one unlocked account vault. It works by itself as the library changes. */
@@ -19,4 +23,10 @@ export interface Cloud {
   resend(itemIds: readonly string[]): Promise<void>;
   /** Brings the item's originals to this device and checks their hashes. Throws `offline` or `damaged`. */
   download(item: Item): Promise<void>;
+  /** Fetches previews, then downloads or offloads originals. It runs by itself after each sync. */
+  placeFiles(): Promise<void>;
+  /** Turning it off throws `diskFull` unless every original fits on this device. */
+  setOffload(on: boolean): Promise<void>;
+  /** The size of the originals that are only on the server. */
+  offloadedBytes(): Promise<number>;
 }

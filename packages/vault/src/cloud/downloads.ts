@@ -21,6 +21,8 @@ import { remoteSource } from "./pieces.ts";
 
 /** Brings sealed files to this device. A file counts only once it decrypts to the hash in its record. */
 export class Downloads {
+  /** Items that someone asked for. They are not offloaded again until the next unlock. */
+  readonly opened = new Set<string>();
   readonly #library: Library;
   readonly #line: Line;
   readonly #running = new Map<string, Promise<void>>();
@@ -57,6 +59,7 @@ export class Downloads {
          WHERE id = ? AND sync_state = 'offloaded'`,
         [item.id],
       ]);
+      this.#line.unlocked?.onCommit();
     });
   }
 
@@ -98,7 +101,7 @@ export class Downloads {
         const [current] = await records.where<Item>("id = ?", [item.id]);
         const owned = new Set(current && filesOf(current).map(({ id }) => id));
         if (all.some(({ id }) => !owned.has(id))) throw new AppError("notFound");
-        await this.#line.commit([slot.files.keep(all.map(({ id }) => id)), done]);
+        await slot.db.commit([slot.files.keep(all.map(({ id }) => id)), done]);
       });
     } catch (error) {
       await slot.db.commit([slot.files.release(ids)]);

@@ -21,7 +21,12 @@ export type Line = ReturnType<typeof openLine>;
 
 /** One slot's connection to the server. It holds no key and outlives a lock. */
 export function openLine(ports: Ports, slot: Slot, account: Api) {
-  const status = createStore<CloudStatus>(() => ({ usage: null, reachable: true }));
+  const status = createStore<CloudStatus>(() => ({
+    usage: null,
+    reachable: true,
+    offload: false,
+    stalled: null,
+  }));
   const api = watchedApi(account, ports.clock, slot.closed, (reachable) => {
     if (status.getState().reachable !== reachable) status.setState({ reachable });
   });

@@ -7,6 +7,7 @@ import type { Item } from "../library/model.ts";
 import type { Cloud } from "./cloud.ts";
 import { Downloads } from "./downloads.ts";
 import { followFeed, sendPurges } from "./feed.ts";
+import { LocalCopies } from "./local-copies.ts";
 import { marks } from "./outbox.ts";
 import { rerun } from "./rerun.ts";
 import { readValue } from "./tables.ts";
@@ -27,22 +28,35 @@ export async function openCloud(
   const { line } = uploader;
   const downloads = new Downloads(library, line);
   const usage = line.status.getState().usage ?? (await readValue<Usage>(slot.db, "usage"));
-  line.status.setState({ usage });
+  line.status.setState({ usage, offload: (await readValue<boolean>(slot.db, "offload")) ?? false });
 
-  const follow = rerun(() => followFeed(library, line).catch(untilNextPoll));
+  async function resend(itemIds: readonly string[]): Promise<void> {
+    const items = await records.read<Item>(itemIds);
+    for (const { id } of items.flatMap(filesOf)) line.distrusted.add(id);
+    await line.exchange(() => line.commit([marks.unsent(itemIds)]));
+    await uploader.retryAll();
+  }
+
+  const copies = new LocalCopies(library, line, downloads, resend);
+  library.items.fetchPreview = (item) => downloads.preview(item);
+
+  const follow = rerun(async () => {
+    await followFeed(library, line).catch(untilNextPoll);
+    void copies.run();
+  });
   const purge = rerun(async () => {
     if (await sendPurges(library, line).catch(untilNextPoll)) void uploader.recheck();
   });
 
-  async function cycle(send: () => Promise<void>): Promise<void> {
+  async function sync(): Promise<void> {
+    copies.retryFailed();
     await follow();
     await purge();
-    await send();
+    await uploader.retryAll();
     // The feed's echo shows whether the server kept what it accepted.
     await follow();
     await uploader.run();
   }
-  const sync = () => cycle(() => uploader.retryAll());
 
   /** Takes in the other devices' changes, which may have made room for what waits here. */
   async function catchUp(): Promise<void> {
@@ -92,12 +106,13 @@ export async function openCloud(
   return {
     status: line.status,
     sync,
-    download: (item) => downloads.originals(item),
-    async resend(itemIds) {
-      const items = await records.read<Item>(itemIds);
-      for (const { id } of items.flatMap(filesOf)) line.distrusted.add(id);
-      await line.exchange(() => line.commit([marks.unsent(itemIds)]));
-      await uploader.retryAll();
+    resend,
+    download(item) {
+      downloads.opened.add(item.id);
+      return downloads.originals(item);
     },
+    placeFiles: copies.run,
+    setOffload: (on) => copies.setOffload(on),
+    offloadedBytes: () => copies.offloadedBytes(),
   };
 }

@@ -31,7 +31,11 @@ const set = (id: string, change: string): Statement => [
 
 /** An item that is not yet "synced" keeps its edit, so that only a push of its own can make it so. */
 const nothingToSend = (id: string) =>
-  set(id, "edits = (kind = 'item' AND sync_state NOT IN ('synced', 'offloaded'))");
+  set(
+    id,
+    `edits = (kind = 'item' AND sync_state NOT IN ('synced', 'offloaded')),
+     sync_state = iif(kind = 'album', 'synced', sync_state)`,
+  );
 
 const previewIdOf = (record: VaultRecord) => (record.kind === "item" && record.preview?.id) || null;
 

@@ -23,6 +23,8 @@ const ROW = `id, album_id AS albumId, type, favourite, sort_time AS sortTime, de
   sync_state AS syncState, sync_hold AS syncHold`;
 
 export class Items {
+  /** Set by the cloud, for a preview that has not reached this device yet. */
+  fetchPreview: ((item: Item) => Promise<void>) | undefined;
   readonly #session: Session;
   readonly #records: Records;
 
@@ -86,11 +88,15 @@ export class Items {
 
   /** A JPEG. One that is lost, damaged or was never made is drawn again from the original. */
   async preview(item: Item): Promise<Uint8Array | null> {
-    if (!item.preview) return item.parts[0].size <= RETRY_BYTES ? this.#redraw(item) : null;
-    return readAll(this.open(item, item.preview)).catch(async (error: unknown) => {
-      const redrawn = ["damaged", "notFound"].includes(codeOf(error)) && (await this.#redraw(item));
-      if (!redrawn) throw error;
-      return redrawn;
+    const { preview } = item;
+    if (!preview) return item.parts[0].size <= RETRY_BYTES ? this.#redraw(item) : null;
+    return readAll(this.open(item, preview)).catch(async (error: unknown) => {
+      if (!["damaged", "notFound"].includes(codeOf(error))) throw error;
+      const redrawn = await this.#redraw(item);
+      if (redrawn) return redrawn;
+      if (!this.fetchPreview) throw error;
+      await this.fetchPreview(item);
+      return readAll(this.open(item, preview));
     });
   }
 

@@ -30,7 +30,7 @@ export const libraryTables: Migrations = [
     "CREATE INDEX records_purging ON records (id) WHERE purging = 1",
     "CREATE INDEX records_unconfirmed ON records (id) WHERE unconfirmed = 1",
     "CREATE INDEX records_without_preview ON records (sort_time) WHERE preview_wanted = 1",
-    "CREATE INDEX records_by_state ON records (sync_state)",
+    "CREATE INDEX records_by_state ON records (sync_state, type)",
     "CREATE INDEX records_by_fingerprint ON records (fingerprint)",
     // Kept by triggers, so the first screen costs the same for any size of vault.
     "CREATE TABLE item_counts (album_id TEXT, sync_state TEXT, count INTEGER, PRIMARY KEY (album_id, sync_state))",

@@ -77,8 +77,11 @@ export class SealedFiles {
   }
 
   /** Commit this with the change that disowns the files, then `discard` them. */
-  release(ids: readonly string[]): Statement {
-    return ["INSERT OR IGNORE INTO loose_files SELECT value FROM json_each(?)", [listOf(ids)]];
+  release(ids: readonly string[], [condition, values = []]: Statement = ["TRUE"]): Statement {
+    return [
+      `INSERT OR IGNORE INTO loose_files SELECT value FROM json_each(?) WHERE ${condition}`,
+      [listOf(ids), ...values],
+    ];
   }
 
   /** Deletes those of the files that are loose. An owned file is never touched. */
