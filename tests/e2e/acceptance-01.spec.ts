@@ -29,7 +29,7 @@ for (const [kind, makePhotos] of Object.entries(photoSets)) {
     await expect(device.id("removal-summary")).toContainText("3 originals removed");
     expect(await device.galleryNames()).toEqual([]);
     await device.id("import-done").click();
-    await expect(device.id("album-tile")).toHaveAccessibleName(/3 items.*Backed up/u);
+    await expect(device.id("album-tile")).toHaveAccessibleName("Imported, 3 items, Synced");
     expect(findPlaintext([...(await device.stored()), ...(await server.stored())], photos)).toEqual(
       [],
     );

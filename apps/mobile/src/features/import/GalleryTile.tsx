@@ -27,7 +27,7 @@ export function GalleryTile(props: {
     >
       <View style={styles.picture}>
         {uri ? (
-          <Picture uri={uri} />
+          <Picture uri={uri} fit="cover" />
         ) : (
           <Text variant="caption" numberOfLines={3}>
             {entry.name}
