@@ -33,6 +33,19 @@ export type SignUpForm = z.input<typeof signUpForm>;
 export const signInForm = z.object({ email: emailSchema, password: passwordSchema });
 export type SignInForm = z.input<typeof signInForm>;
 
+export const passwordForm = z.object({ password: passwordSchema });
+export type PasswordForm = z.input<typeof passwordForm>;
+
+export const changePasswordForm = passwordForm.extend({ newPassword: newPasswordSchema });
+export type ChangePasswordForm = z.input<typeof changePasswordForm>;
+
+export const resetPasswordForm = z.object({
+  email: emailSchema,
+  recoveryKey: z.string().min(1, "wrongRecoveryKey"),
+  newPassword: newPasswordSchema,
+});
+export type ResetPasswordForm = z.input<typeof resetPasswordForm>;
+
 /** Returns the cleaned value, or throws the code of the first rule that it breaks. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, value: unknown) {
   const parsed = schema.safeParse(value);

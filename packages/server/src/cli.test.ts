@@ -40,6 +40,7 @@ test("names the setting or folder that it cannot use", async () => {
   expect(await errorsOf({ PORT: "eighty", PUBLIC_URL: "http://vault.example.com" })).toBe(
     "PORT must be a whole number from 0 to 65535.\nPUBLIC_URL must be an https:// address.\n",
   );
+  expect(await errorsOf({ S3_BUCKET: "vault" })).toContain("S3_ACCESS_KEY_ID is needed");
   expect(await errorsOf({}, "--nonsense")).toContain("--nonsense");
 });
 

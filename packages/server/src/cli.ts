@@ -13,24 +13,12 @@ Options:
 
 ${settingsHelp}`;
 
-function explain(failure: string, remedy = "") {
-  return (cause: NodeJS.ErrnoException): never => {
-    throw new Error(`${failure}: ${cause.message || cause.code}. ${remedy}`.trim(), { cause });
-  };
-}
-
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const { createServer } = await import("./server.ts");
-  const server = await createServer(settings).catch(
-    explain(
-      `Cannot use the data folder ${settings.dataDir}`,
-      "Set VAULT_DATA_DIR to a folder that you can write to.",
-    ),
-  );
+  const server = await createServer(settings);
   const address = await server.listen(settings.port, settings.host).catch((error) => {
-    if (error.code !== "EADDRINUSE")
-      return explain(`Cannot listen on port ${settings.port}`)(error);
+    if (error.code !== "EADDRINUSE") throw error;
     throw new Error(`Port ${settings.port} is in use. Set PORT to another, or to 0 for any.`);
   });
 

@@ -1,3 +1,4 @@
+import type { ReceiptVerifier } from "./billing/verifier.ts";
 import type { BlobStore } from "./blobs/store.ts";
 import type { Db } from "./db/schema.ts";
 import type { Hub } from "./live/hub.ts";
@@ -19,6 +20,8 @@ export interface Context {
   /** Loopback only, for one person: no rate limits, and plans cost nothing. */
   local: boolean;
   freeQuotaBytes: number;
+  /** Without one, nothing can be bought. */
+  verifier: ReceiptVerifier | undefined;
   /** Areas add the cases in which someone may read a blob that is not theirs. */
   blobReaders: ((caller: Caller, blobId: string) => Promise<boolean>)[];
   /** Areas add their clean-ups. They run every minute, on any number of servers at once. */

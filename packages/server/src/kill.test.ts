@@ -5,13 +5,14 @@ import { expect, test } from "vitest";
 import { accountRoutes, blobRoutes, piecePath, recordRoutes } from "@photo-vault/core";
 
 import { newId } from "./secrets.ts";
+import { clusterSettings } from "./testing/backing.ts";
 import { base64, signUpInput } from "./testing/harness.ts";
 import { runCli, tempFolder } from "./testing/process.ts";
 
 const BLOB_BYTES = 300_000;
 
 test("a kill in the middle of parallel uploads loses nothing that was acknowledged", async () => {
-  const settings = { VAULT_DATA_DIR: await tempFolder() };
+  const settings = { VAULT_DATA_DIR: await tempFolder(), ...(await clusterSettings()) };
   let url, token;
   async function send(method, path, type, body) {
     const headers = { "content-type": type, authorization: `Bearer ${token}` };

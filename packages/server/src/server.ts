@@ -1,14 +1,18 @@
 import { tierQuotas, vaultEvents } from "@photo-vault/core";
 import type { Tier } from "@photo-vault/core";
 
+import { serveAccountDeletion } from "./accounts/deletion.ts";
 import { serveDevices } from "./accounts/devices.ts";
 import { servePeople } from "./accounts/people.ts";
+import { servePasswords } from "./accounts/passwords.ts";
 import { serveAccounts } from "./accounts/routes.ts";
+import { serveBilling } from "./billing/routes.ts";
+import { localVerifier } from "./billing/verifier.ts";
+import type { ReceiptVerifier } from "./billing/verifier.ts";
 import { removeDoomed } from "./blobs/deletion.ts";
 import { findBlob, pieceKey } from "./blobs/pieces.ts";
 import { serveBlobs } from "./blobs/routes.ts";
 import type { Context } from "./context.ts";
-import { migrate } from "./db/migrations.ts";
 import { createApp } from "./http/app.ts";
 import { Router } from "./http/router.ts";
 import { forgetOldAttempts } from "./http/throttle.ts";
@@ -24,7 +28,17 @@ import { serveSync } from "./sync/routes.ts";
 
 const SWEEP_MS = 60_000;
 
-const areas = [serveAccounts, serveDevices, servePeople, serveBlobs, serveSync, serveSockets];
+const areas = [
+  serveAccounts,
+  serveAccountDeletion,
+  serveDevices,
+  servePasswords,
+  servePeople,
+  serveBilling,
+  serveBlobs,
+  serveSync,
+  serveSockets,
+];
 
 export interface ServerOptions extends StorageOptions {
   /** The address that devices use. Setting it ends local mode. */
@@ -33,6 +47,8 @@ export interface ServerOptions extends StorageOptions {
   proxyHops?: number;
   /** The app's browser build. It is served in local mode only. */
   webDir?: string;
+  /** The link to an app store. Local mode has one that charges nothing. */
+  verifier?: ReceiptVerifier;
   now?: () => number;
   freeQuotaBytes?: number;
 }
@@ -40,15 +56,17 @@ export interface ServerOptions extends StorageOptions {
 export type Server = Awaited<ReturnType<typeof createServer>>;
 
 export async function createServer(options: ServerOptions = {}) {
-  const { db, store, pieces } = await openStorage(options);
-  await migrate(db);
+  const { db, pool, store, pieces } = await openStorage(options);
+  const now = options.now ?? Date.now;
+  const local = options.publicUrl === undefined;
   const context: Context = {
     db,
     store,
-    hub: new Hub(),
-    now: options.now ?? Date.now,
+    hub: new Hub(pool),
+    now,
     secret: await loadSecret(db),
-    local: options.publicUrl === undefined,
+    local,
+    verifier: options.verifier ?? (local ? localVerifier(now) : undefined),
     freeQuotaBytes: options.freeQuotaBytes ?? tierQuotas.free,
     blobReaders: [],
     sweeps: [() => forgetOldAttempts(context)],
@@ -66,7 +84,7 @@ export async function createServer(options: ServerOptions = {}) {
   const sweep = () =>
     (sweeping = sweeping.then(async () => {
       for (const clean of context.sweeps) await clean().catch(logFault);
-      await removeDoomed(context);
+      await removeDoomed(context, Infinity);
     }));
   const timer = setInterval(sweep, SWEEP_MS).unref();
   const updateUser = (id: string) => db.updateTable("users").where("id", "=", id);
@@ -79,6 +97,8 @@ export async function createServer(options: ServerOptions = {}) {
     pieces,
     /** Runs the clean-ups that otherwise run every minute. */
     sweep,
+    /** Every JSON route and socket event that it answers. */
+    served: router.served,
     connect: (token: string, listener: Listener) =>
       connectInProcess(router, context, token, listener),
     async pieceKey(blobId: string, index: number): Promise<string> {

@@ -1,5 +1,7 @@
 export type * from "./account/api.ts";
+export * from "./account/billing.ts";
 export * from "./account/live.ts";
+export * from "./account/passwords.ts";
 export * from "./account/server-link.ts";
 export * from "./account/sign-in.ts";
 export type * from "./cloud/cloud.ts";

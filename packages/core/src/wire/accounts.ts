@@ -112,6 +112,48 @@ export const accountRoutes = {
       unsavedRecoveryKey: boxSchema.nullable(),
     }),
   }),
+  delete: route({
+    path: "/api/account/delete",
+    access: "account",
+    input: z.object({ password: keySchema }),
+    reply: nothing,
+  }),
+};
+
+const recoveryClaim = z.object({ email: emailSchema, proof: keySchema });
+
+export const passwordRoutes = {
+  change: route({
+    path: "/api/password/change",
+    access: "account",
+    input: z.object({ password: keySchema, next: newPassword }),
+    reply: nothing,
+  }),
+  replaceRecoveryKey: route({
+    path: "/api/password/replace-recovery-key",
+    access: "account",
+    input: z.object({ password: keySchema, next: newRecovery }),
+    reply: nothing,
+  }),
+  recoveryKeySaved: route({
+    path: "/api/password/recovery-key-saved",
+    access: "account",
+    input: z.object({ proof: keySchema }),
+    reply: nothing,
+  }),
+  /** Gives the account key under the recovery key, for wrapping with the new password. */
+  startReset: route({
+    path: "/api/password/start-reset",
+    access: "public",
+    input: recoveryClaim,
+    reply: z.object({ userId: idSchema, wrappedKey: boxSchema }),
+  }),
+  reset: route({
+    path: "/api/password/reset",
+    access: "public",
+    input: recoveryClaim.extend({ next: newPassword, device: newDevice }),
+    reply: entrySchema,
+  }),
 };
 
 const deviceSchema = z.object({

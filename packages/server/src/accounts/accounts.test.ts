@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { accountRoutes, deviceRoutes } from "@photo-vault/core";
 
-import { base64, Client, DAY, phone, signUpInput, startServer } from "../testing/harness.ts";
+import { base64, Client, DAY, everyRow, phone, signUpInput, startServer } from "../testing/harness.ts";
 
 test("e-mail and username are trimmed and case-insensitive, and each is taken once", async () => {
   const { anyone, signUp } = await startServer();
@@ -55,10 +55,7 @@ test("an unknown e-mail looks like a known one with a wrong password", async () 
 test("the database holds no proof and no token", async () => {
   const { server, signUp } = await startServer();
   const ada = await signUp("ada");
-  const rows = JSON.stringify([
-    await server.db.selectFrom("users").selectAll().execute(),
-    await server.db.selectFrom("devices").selectAll().execute(),
-  ]);
+  const rows = await everyRow(server);
   const { password, recovery } = ada.account;
   for (const secret of [password.proof, recovery.proof, ada.refreshToken, ada.token]) {
     expect(rows).not.toContain(secret.slice(-30));

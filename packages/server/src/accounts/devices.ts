@@ -1,7 +1,18 @@
 import { accountRoutes, AppError, deviceRoutes } from "@photo-vault/core";
 
 import type { Context } from "../context.ts";
+import type { Db } from "../db/schema.ts";
 import type { Router } from "../http/router.ts";
+
+/** What stays of each device is enough to know its token, and nothing about its owner. */
+export function orderWipe(db: Db, userId: string, state: "revoked" | "accountDeleted") {
+  const nameless = { name: "", last_seen_at: 0, unsynced_count: null, unsynced_at: null };
+  return db
+    .updateTable("devices")
+    .set({ ...nameless, user_id: null, state })
+    .where("user_id", "=", userId)
+    .returning("id");
+}
 
 export function serveDevices(router: Router, context: Context): void {
   const { db } = context;
@@ -36,13 +47,8 @@ export function serveDevices(router: Router, context: Context): void {
 
   router.handle(deviceRoutes.revoke, async ({ id }, caller) => {
     if (id === caller.deviceId) throw new AppError("forbidden");
-    const { numUpdatedRows } = await db
-      .updateTable("devices")
-      .set({ ...nameless, state: "revoked" })
-      .where("id", "=", id)
-      .where("user_id", "=", caller.userId)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) throw new AppError("notFound");
+    const order = orderWipe(db, caller.userId, "revoked").where("id", "=", id);
+    if (!(await order.executeTakeFirst())) throw new AppError("notFound");
     context.hub.drop([id]);
   });
 
@@ -51,12 +57,3 @@ export function serveDevices(router: Router, context: Context): void {
     context.hub.drop([deviceId]);
   });
 }
-
-/** What is left of a device that must wipe: enough to know its token, and nothing about its owner. */
-const nameless = {
-  user_id: null,
-  name: "",
-  last_seen_at: 0,
-  unsynced_count: null,
-  unsynced_at: null,
-};

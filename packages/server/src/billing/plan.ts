@@ -5,7 +5,7 @@ import type { User } from "../accounts/users.ts";
 import type { Context } from "../context.ts";
 
 /** A lapsed plan only lowers the quota. Nothing is deleted. */
-function tierOf(context: Context, user: User): Tier {
+export function tierOf(context: Context, user: User): Tier {
   return user.tier_ends_at !== null && user.tier_ends_at <= context.now() ? "free" : user.tier;
 }
 

@@ -18,10 +18,21 @@ export async function deleteUnheldBlobs(transaction: Db, ids: string[], ownerId?
   }
 }
 
-/** Removes the bytes of deleted blobs. What a fault or a crash leaves, the next sweep takes. */
-export async function removeDoomed({ db, store, logFault }: Context): Promise<void> {
+/** For an account that is being deleted: held blobs go too. */
+export async function deleteAllBlobs(transaction: Db, ownerId: string): Promise<void> {
+  const columns = ["storage_key", "size"] as const;
+  const owned = transaction.selectFrom("blobs").select(columns).where("owner_id", "=", ownerId);
+  await transaction.insertInto("doomed_blobs").columns(columns).expression(owned).execute();
+  await transaction.deleteFrom("blobs").where("owner_id", "=", ownerId).execute();
+}
+
+/**
+ * Removes the bytes of deleted blobs. A request waits for one batch at most. The rest, and what a
+ * fault or a crash leaves, the next sweep takes.
+ */
+export async function removeDoomed({ db, store, logFault }: Context, batches = 1): Promise<void> {
   try {
-    for (;;) {
+    for (let done = 0; done < batches; done++) {
       const doomed = await db.selectFrom("doomed_blobs").selectAll().limit(BATCH).execute();
       if (doomed.length === 0) return;
       for (const blob of doomed) {

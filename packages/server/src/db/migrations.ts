@@ -2,7 +2,9 @@ import { Migrator } from "kysely/migration";
 
 import { blockMigrations } from "../accounts/blocks.ts";
 import { accountMigrations } from "../accounts/tables.ts";
+import { billingMigrations } from "../billing/tables.ts";
 import { blobMigrations } from "../blobs/tables.ts";
+import { socketMigrations } from "../live/tables.ts";
 import { syncMigrations } from "../sync/tables.ts";
 import type { Db } from "./schema.ts";
 
@@ -12,6 +14,8 @@ const migrations = {
   ...blobMigrations,
   ...syncMigrations,
   ...blockMigrations,
+  ...billingMigrations,
+  ...socketMigrations,
 };
 
 export async function migrate(db: Db): Promise<void> {

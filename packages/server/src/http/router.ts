@@ -32,8 +32,8 @@ async function run<Input extends z.ZodType, Reply extends z.ZodType, Who>(
 export class Router {
   readonly app: FastifyInstance;
   readonly #context: Context;
-  /** The socket events, by name. */
-  readonly calls = new Map<string, (payload: unknown, caller: Caller) => Promise<unknown>>();
+  readonly served: (Route | LiveCall)[] = [];
+  readonly #calls = new Map<string, (payload: unknown, caller: Caller) => Promise<unknown>>();
 
   constructor(app: FastifyInstance, context: Context) {
     this.app = app;
@@ -67,14 +67,15 @@ export class Router {
     call: LiveCall<Input, Reply>,
     handler: Handler<Input, Reply, Caller>,
   ): void {
-    this.calls.set(call.event, (payload, caller) => run(call, handler, payload, caller));
+    this.served.push(call);
+    this.#calls.set(call.event, (payload, caller) => run(call, handler, payload, caller));
   }
 
   /** What a socket's event is acknowledged with. It never throws. */
   async answer(token: string, event: string, payload: unknown) {
     try {
       const caller = await authenticate(this.#context, token, true);
-      const call = this.calls.get(event);
+      const call = this.#calls.get(event);
       if (!call) throw new AppError("notFound");
       return { reply: await call(payload, caller) };
     } catch (error) {
@@ -89,6 +90,7 @@ export class Router {
     identify: (request: FastifyRequest) => Promise<Who>,
     handler: Handler<Input, Reply, Who>,
   ): void {
+    this.served.push(route);
     this.app.post(route.path, async (request) =>
       run(route, handler, request.body, await identify(request)),
     );

@@ -1,10 +1,14 @@
 import { EventEmitter } from "node:events";
 
+import { createAdapter } from "@socket.io/postgres-adapter";
+import type { Pool } from "pg";
 import { Server } from "socket.io";
 import type { z } from "zod";
 
 import { limits } from "@photo-vault/core";
 import type { LiveEvent } from "@photo-vault/core";
+
+import { logFault } from "../log.ts";
 
 export const userRoom = (userId: string) => `user/${userId}`;
 export const deviceRoom = (deviceId: string) => `device/${deviceId}`;
@@ -19,6 +23,11 @@ export class Hub {
   });
   /** The same rooms, for devices that run in this process. */
   readonly inProcess = new EventEmitter().setMaxListeners(0);
+
+  /** With a pool, events also pass through PostgreSQL to the other servers. */
+  constructor(pool: Pool | undefined) {
+    if (pool) this.io.adapter(createAdapter(pool, { errorHandler: logFault }));
+  }
 
   /** Call it after the commit. */
   send<Payload extends z.ZodType>(

@@ -15,6 +15,7 @@ export function serveSockets(router: Router, context: Context): void {
   });
   // Open sockets would keep the HTTP server from closing.
   router.app.addHook("preClose", async () => void io.engine.close());
+  router.app.addHook("onClose", async () => io.sockets.adapter.close());
 
   io.use((socket, next) => {
     authenticate(context, tokenOf(socket.handshake.auth)).then(

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import { AppError } from "@photo-vault/core";
 import type { recordRoutes, ServerRecord } from "@photo-vault/core";
 
-import { lockUser } from "../accounts/users.ts";
+import { lockUser, userOf } from "../accounts/users.ts";
 import { usageOf } from "../billing/plan.ts";
 import { deleteExpiredBlobs } from "../blobs/deletion.ts";
 import { heldBlobs, holdBlobs, releaseBlobs } from "../blobs/holds.ts";
@@ -62,7 +62,7 @@ export function pushChanges(context: Context, userId: string, changes: Change[])
 
     const results: Result[] = [];
     for (const change of changes) results.push(await apply(change));
-    if (accepted.size === 0) return results;
+    if (accepted.size === 0) return { results, freed: false };
 
     // Only now, since a later change in the batch may name a blob that an earlier one let go.
     await deleteExpiredBlobs(context, transaction, userId);
@@ -89,7 +89,8 @@ export function pushChanges(context: Context, userId: string, changes: Change[])
       .set({ feed_position: position, record_bytes: recordBytes })
       .where("id", "=", userId)
       .execute();
-    return results;
+    const { used_bytes } = await userOf(transaction, userId);
+    return { results, freed: used_bytes < user.used_bytes };
   });
 }
 

@@ -8,11 +8,11 @@ import { confirmRecords, pushChanges } from "./records.ts";
 
 export function serveSync(router: Router, context: Context): void {
   router.handle(recordRoutes.push, async ({ changes }, { userId, deviceId }) => {
-    const results = await pushChanges(context, userId, changes);
+    const { results, freed } = await pushChanges(context, userId, changes);
     if (results.some((result) => result.outcome === "accepted")) {
       context.hub.send([userId], vaultEvents.recordsChanged, {}, deviceId);
     }
-    await removeDoomed(context);
+    if (freed) await removeDoomed(context);
     return { results };
   });
 

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 
+import { sql } from "kysely";
 import { onTestFinished } from "vitest";
 import type { z } from "zod";
 
@@ -16,6 +17,7 @@ import type { Entry, Route } from "@photo-vault/core";
 import { newId } from "../secrets.ts";
 import { createServer } from "../server.ts";
 import type { Server, ServerOptions } from "../server.ts";
+import { clusterStorage } from "./backing.ts";
 
 export const DAY = 24 * 3_600_000;
 
@@ -92,9 +94,20 @@ export class Client {
   }
 }
 
+/** The whole database as text, one sorted line a row. */
+export async function everyRow({ db }: Server): Promise<string> {
+  const lines = [];
+  for (const { name } of await db.introspection.getTables()) {
+    const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
+    lines.push(...rows.map((row) => `${name} ${JSON.stringify(row)}`));
+  }
+  return lines.sort().join("\n");
+}
+
 export async function startServer(options: ServerOptions = {}) {
   const clock = { now: Date.UTC(2027, 0, 1) };
-  const server = await createServer({ now: () => clock.now, ...options });
+  const storage = options.dataDir ? {} : await clusterStorage();
+  const server = await createServer({ now: () => clock.now, ...storage, ...options });
   onTestFinished(() => server.close());
   const anyone = new Client(server);
 

@@ -21,7 +21,7 @@ export interface SignedIn {
   key: SecretKey;
 }
 
-function thisDevice(link: ServerLink): NewDevice {
+export function thisDevice(link: ServerLink): NewDevice {
   const { name, platform } = link.ports.device;
   const shortName = Array.from(name.replace(/\p{Cc}/gu, " ")).slice(0, 100);
   return { name: shortName.join(""), platform, formerToken: link.formerToken() };

@@ -1,0 +1,70 @@
+import { randomBytes } from "node:crypto";
+
+import { expect, test } from "vitest";
+
+import { accountRoutes, deviceRoutes, passwordRoutes } from "@photo-vault/core";
+
+import { newId } from "../secrets.ts";
+import { base64, everyRow, newPassword, newRecovery, phone, startServer } from "../testing/harness.ts";
+
+test("a new password retires the old one and asks other devices to sign in, not to wipe", async () => {
+  const { anyone, signUp, signIn } = await startServer();
+  const first = await signUp("ada");
+  const second = await signIn(first);
+  const next = newPassword();
+  const change = (password) => first.call(passwordRoutes.change, { password, next });
+
+  await expect(change(base64())).rejects.toThrow("403 wrongPassword");
+  expect(await second.usedBytes()).toBe(0);
+  await change(first.account.password.proof);
+
+  expect(await first.usedBytes()).toBe(0);
+  await expect(signIn(first)).rejects.toThrow("403 wrongPassword");
+  await expect(second.usedBytes()).rejects.toThrow("401 signInNeeded");
+  await expect(anyone.call(accountRoutes.refresh, second)).rejects.toThrow("401 signInNeeded");
+  await first.call(deviceRoutes.revoke, { id: second.deviceId });
+  await expect(second.usedBytes()).rejects.toThrow("401 deviceRevoked");
+});
+
+test("only the current recovery key resets the password", async () => {
+  const { anyone, signUp, signIn } = await startServer();
+  const ada = await signUp("ada");
+  const { email, password, recovery } = ada.account;
+  const [replacement, next] = [newRecovery(), newPassword()];
+  const reset = (proof) => anyone.call(passwordRoutes.reset, { email, proof, next, device: phone });
+  const replace = (proof) =>
+    ada.call(passwordRoutes.replaceRecoveryKey, { password: proof, next: replacement });
+
+  await expect(replace(base64())).rejects.toThrow("403 wrongPassword");
+  await replace(password.proof);
+  await expect(ada.call(passwordRoutes.recoveryKeySaved, recovery)).rejects.toThrow("403");
+  for (const proof of [recovery.proof, password.proof]) {
+    await expect(anyone.call(passwordRoutes.startReset, { email, proof })).rejects.toThrow("403");
+    await expect(reset(proof)).rejects.toThrow("403 wrongRecoveryKey");
+  }
+
+  expect((await reset(replacement.proof)).wrappedKey).toBe(next.wrappedKey);
+  await expect(ada.usedBytes()).rejects.toThrow("401 signInNeeded");
+  expect((await signIn({ account: { ...ada.account, password: next } })).userId).toBe(ada.userId);
+});
+
+test("deleting an account removes all that it had, and nothing of another's", async () => {
+  const { server, signUp, signIn } = await startServer();
+  const [ada, bob] = [await signUp("ada"), await signUp("bob")];
+  const second = await signIn(ada);
+  const blobIds = [await ada.upload(randomBytes(10)), await ada.upload(randomBytes(10))];
+  const keys = await Promise.all(blobIds.map((id) => server.pieceKey(id, 0)));
+  await ada.push(newId(), 0, base64(), blobIds.slice(0, 1));
+  const bobsKey = await server.pieceKey(await bob.upload(randomBytes(20)), 0);
+
+  await expect(ada.call(accountRoutes.delete, { password: base64() })).rejects.toThrow("403");
+  expect(await ada.usedBytes()).toBe(20);
+  await ada.call(accountRoutes.delete, { password: ada.account.password.proof });
+
+  const left = await everyRow(server);
+  for (const trace of [ada.userId, ada.account.email, ...blobIds]) expect(left).not.toContain(trace);
+  expect(await Promise.all(keys.map(server.store.get))).toEqual([null, null]);
+  expect(await server.store.get(bobsKey)).toHaveLength(20);
+  await signUp("ada");
+  await expect(second.usedBytes()).rejects.toThrow("401 accountDeleted");
+});
