@@ -3,7 +3,16 @@ import { spawn, spawnSync } from "node:child_process";
 import type { ChildProcess, SpawnOptions } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
-import { chmodSync, chownSync, mkdirSync, mkdtempSync, openSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import {
+  chmodSync,
+  chownSync,
+  mkdirSync,
+  mkdtempSync,
+  openSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import { createServer } from "node:net";
 import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
@@ -21,7 +30,10 @@ const secret = randomBytes(16).toString("hex");
 const children: ChildProcess[] = [];
 
 function mustRun(command: string, args: string[], options: SpawnOptions = {}): void {
-  const { status, error } = spawnSync(command, args, { stdio: ["ignore", "ignore", "inherit"], ...options });
+  const { status, error } = spawnSync(command, args, {
+    stdio: ["ignore", "ignore", "inherit"],
+    ...options,
+  });
   if (status !== 0) throw new Error(`${command} failed. ${error?.message ?? ""}`);
 }
 
@@ -36,7 +48,11 @@ async function freePorts(count: number): Promise<number[]> {
 async function start(name: string, args: string[], isReady: () => Promise<boolean>, user = {}) {
   const log = join(folder, `${name}.log`);
   const output = openSync(log, "w");
-  const child = spawn(program(name), args, { cwd: folder, stdio: ["ignore", output, output], ...user });
+  const child = spawn(program(name), args, {
+    cwd: folder,
+    stdio: ["ignore", output, output],
+    ...user,
+  });
   children.push(child);
   for (let tries = 0; tries < 480 && child.exitCode === null; tries++) {
     if (await isReady().catch(() => false)) return;
@@ -53,8 +69,12 @@ async function startPostgres(port: string) {
   writeFileSync(passwordFile, secret, { mode: 0o600 });
   if (user) for (const path of [data, passwordFile]) chownSync(path, user.uid, user.gid);
   const login = ["-U", "vault", "-A", "scram-sha-256", "--pwfile", passwordFile];
-  mustRun(program("initdb"), ["-D", data, "-E", "UTF8", "--no-sync", ...login], { cwd: folder, ...user });
-  const isReady = async () => spawnSync(program("pg_isready"), ["-h", HOST, "-p", port]).status === 0;
+  mustRun(program("initdb"), ["-D", data, "-E", "UTF8", "--no-sync", ...login], {
+    cwd: folder,
+    ...user,
+  });
+  const isReady = async () =>
+    spawnSync(program("pg_isready"), ["-h", HOST, "-p", port]).status === 0;
   await start("postgres", ["-D", data, "-h", HOST, "-p", port, "-k", ""], isReady, user);
   return { DATABASE_URL: `postgres://vault:${secret}@${HOST}:${port}/postgres` };
 }
@@ -76,12 +96,22 @@ async function startS3(ports: number[]) {
   ].flat();
 
   const endpoint = `http://${HOST}:${ports[0]}`;
-  const client = new AwsClient({ accessKeyId: "vault", secretAccessKey: secret, service: "s3", retries: 0 });
+  const client = new AwsClient({
+    accessKeyId: "vault",
+    secretAccessKey: secret,
+    service: "s3",
+    retries: 0,
+  });
   await start("weed", args, async () => {
     await client.fetch(`${endpoint}/vault`, { method: "PUT" });
     return (await client.fetch(`${endpoint}/vault/ready`, { method: "PUT", body: "yes" })).ok;
   });
-  return { S3_ENDPOINT: endpoint, S3_BUCKET: "vault", S3_ACCESS_KEY_ID: "vault", S3_SECRET_ACCESS_KEY: secret };
+  return {
+    S3_ENDPOINT: endpoint,
+    S3_BUCKET: "vault",
+    S3_ACCESS_KEY_ID: "vault",
+    S3_SECRET_ACCESS_KEY: secret,
+  };
 }
 
 for (const signal of ["SIGINT", "SIGTERM"]) {

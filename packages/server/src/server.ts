@@ -3,8 +3,8 @@ import type { Tier } from "@photo-vault/core";
 
 import { serveAccountDeletion } from "./accounts/deletion.ts";
 import { serveDevices } from "./accounts/devices.ts";
-import { servePeople } from "./accounts/people.ts";
 import { servePasswords } from "./accounts/passwords.ts";
+import { servePeople } from "./accounts/people.ts";
 import { serveAccounts } from "./accounts/routes.ts";
 import { serveBilling } from "./billing/routes.ts";
 import { localVerifier } from "./billing/verifier.ts";

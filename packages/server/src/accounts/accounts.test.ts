@@ -2,7 +2,15 @@ import { expect, test } from "vitest";
 
 import { accountRoutes, deviceRoutes } from "@photo-vault/core";
 
-import { base64, Client, DAY, everyRow, phone, signUpInput, startServer } from "../testing/harness.ts";
+import {
+  base64,
+  Client,
+  DAY,
+  everyRow,
+  phone,
+  signUpInput,
+  startServer,
+} from "../testing/harness.ts";
 
 test("e-mail and username are trimmed and case-insensitive, and each is taken once", async () => {
   const { anyone, signUp } = await startServer();

@@ -5,7 +5,14 @@ import { expect, test } from "vitest";
 import { accountRoutes, deviceRoutes, passwordRoutes } from "@photo-vault/core";
 
 import { newId } from "../secrets.ts";
-import { base64, everyRow, newPassword, newRecovery, phone, startServer } from "../testing/harness.ts";
+import {
+  base64,
+  everyRow,
+  newPassword,
+  newRecovery,
+  phone,
+  startServer,
+} from "../testing/harness.ts";
 
 test("a new password retires the old one and asks other devices to sign in, not to wipe", async () => {
   const { anyone, signUp, signIn } = await startServer();
@@ -62,7 +69,8 @@ test("deleting an account removes all that it had, and nothing of another's", as
   await ada.call(accountRoutes.delete, { password: ada.account.password.proof });
 
   const left = await everyRow(server);
-  for (const trace of [ada.userId, ada.account.email, ...blobIds]) expect(left).not.toContain(trace);
+  for (const trace of [ada.userId, ada.account.email, ...blobIds])
+    expect(left).not.toContain(trace);
   expect(await Promise.all(keys.map(server.store.get))).toEqual([null, null]);
   expect(await server.store.get(bobsKey)).toHaveLength(20);
   await signUp("ada");

@@ -15,9 +15,19 @@ async function startWithStore() {
   const purchases = new Map();
   const verify = async (id) =>
     purchases.has(id) ? { id, ...purchases.get(id) } : Promise.reject(new AppError("badReceipt"));
-  const started = await startServer({ publicUrl, freeQuotaBytes: 10, verifier: { store: "shop", verify } });
+  const started = await startServer({
+    publicUrl,
+    freeQuotaBytes: 10,
+    verifier: { store: "shop", verify },
+  });
   const sell = (id, { userId }, tier, days, status = "active") =>
-    purchases.set(id, { userId, tier, period: "month", status, renewsAt: started.clock.now + days * DAY });
+    purchases.set(id, {
+      userId,
+      tier,
+      period: "month",
+      status,
+      renewsAt: started.clock.now + days * DAY,
+    });
   return { ...started, sell };
 }
 
@@ -30,7 +40,12 @@ test("a local receipt works in local mode alone, for its own account, and renews
   expect(await redeem(ada, localReceipt(ada, "plus"))).toEqual({
     tier: "plus",
     store: "local",
-    subscription: { tier: "plus", period: "month", status: "active", renewsAt: Date.UTC(2027, 1, 1) },
+    subscription: {
+      tier: "plus",
+      period: "month",
+      status: "active",
+      renewsAt: Date.UTC(2027, 1, 1),
+    },
   });
   clock.now += 40 * DAY;
   await server.sweep();
@@ -39,7 +54,11 @@ test("a local receipt works in local mode alone, for its own account, and renews
 
   const hosted = await (await startServer({ publicUrl })).signUp("ada");
   await expect(redeem(hosted, localReceipt(hosted, "max"))).rejects.toThrow("400 noPurchases");
-  expect(await hosted.call(planRoutes.current, {})).toEqual({ tier: "free", subscription: null, store: null });
+  expect(await hosted.call(planRoutes.current, {})).toEqual({
+    tier: "free",
+    subscription: null,
+    store: null,
+  });
 });
 
 test("a purchase stays with its first account, and the largest paid one counts", async () => {
@@ -67,7 +86,10 @@ test("a lapsed plan stops new uploads and deletes nothing", async () => {
   clock.now += 400 * DAY;
   await server.sweep();
   ada = await signIn(ada);
-  expect(await ada.call(planRoutes.current, {})).toMatchObject({ tier: "free", subscription: { tier: "plus" } });
+  expect(await ada.call(planRoutes.current, {})).toMatchObject({
+    tier: "free",
+    subscription: { tier: "plus" },
+  });
   await expect(ada.reserve(1)).rejects.toThrow("413 overQuota");
   expect((await ada.reserve(500, blobId, true)).blobs[0].missing).toEqual([]);
   expect((await ada.push(id, 1, base64(), [blobId])).outcome).toBe("accepted");
