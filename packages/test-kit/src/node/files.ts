@@ -1,9 +1,12 @@
 import { mkdir, open, rm, statfs } from "node:fs/promises";
+import type { FileHandle } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
 import { AppError, withOpen } from "@photo-vault/core";
-import type { ByteSource, ErrorCode } from "@photo-vault/core";
+import type { ByteSink, ByteSource, ErrorCode } from "@photo-vault/core";
 import type { Files } from "@photo-vault/vault";
+
+const WRITE_BEHIND_BYTES = 32 * 1024 ** 2;
 
 const causes: Record<string, ErrorCode> = {
   EACCES: "noPermission",
@@ -36,6 +39,24 @@ export async function openDiskFile(path: string): Promise<ByteSource> {
   };
 }
 
+/** A long file goes to disk while it is still being written, so its flush has little left to do. */
+function sinkOver(handle: FileHandle): ByteSink {
+  let unflushed = 0;
+  let flushing = Promise.resolve();
+  return {
+    async write(bytes) {
+      await handle.writeFile(bytes).catch(translate);
+      unflushed += bytes.length;
+      if (unflushed < WRITE_BEHIND_BYTES) return;
+      unflushed = 0;
+      flushing = flushing.then(() => handle.datasync());
+      // A failure is reported by `close`.
+      flushing.catch(() => {});
+    },
+    close: () => flushing.catch(translate).finally(() => handle.close()),
+  };
+}
+
 const flushPath = (path: string) =>
   withOpen(open(path, "r"), (handle) => handle.sync()).catch(translate);
 
@@ -45,10 +66,7 @@ export function diskFiles(root: string): Files {
       const target = join(root, path);
       await mkdir(dirname(target), { recursive: true }).catch(translate);
       const handle = await open(target, "w").catch(translate);
-      return {
-        write: (bytes) => handle.writeFile(bytes).catch(translate),
-        close: () => handle.close(),
-      };
+      return sinkOver(handle);
     },
     open: (path) => openDiskFile(join(root, path)),
     async flush(paths) {

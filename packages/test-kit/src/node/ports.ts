@@ -1,8 +1,12 @@
+import { request } from "node:http";
+import type { IncomingMessage } from "node:http";
 import { join } from "node:path";
+import { buffer } from "node:stream/consumers";
 
 import { AppError } from "@photo-vault/core";
 import type { Clock, Network, Ports } from "@photo-vault/vault";
 
+import { plainBytes } from "./bytes.ts";
 import { nodeCrypto } from "./crypto.ts";
 import { diskDatabases } from "./databases.ts";
 import { diskFiles } from "./files.ts";
@@ -16,11 +20,14 @@ export const systemClock: Clock = {
   },
 };
 
+/** Not `fetch`, which under Node keeps several copies of each body. */
 export const fetchNetwork: Network = {
   async send({ url, method, headers, body, signal }) {
     try {
-      const response = await fetch(url, { method, headers, body: body as BodyInit, signal });
-      return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) };
+      const response = await new Promise<IncomingMessage>((resolve, reject) => {
+        request(url, { method, headers, signal }, resolve).on("error", reject).end(body);
+      });
+      return { status: response.statusCode ?? 0, body: plainBytes(await buffer(response)) };
     } catch (cause) {
       throw new AppError(signal?.aborted ? "cancelled" : "offline", { cause });
     }
