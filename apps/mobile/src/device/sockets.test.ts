@@ -2,7 +2,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 
 import { deviceRoutes, recordRoutes } from "@photo-vault/core";
 import { createServer } from "@photo-vault/server";
-import { fetchNetwork, Phone } from "@photo-vault/test-kit";
+import { httpNetwork, Phone } from "@photo-vault/test-kit";
 import { ServerLink, signIn, signUp } from "@photo-vault/vault";
 
 import { sockets } from "./sockets";
@@ -25,7 +25,7 @@ test("a real socket hears its account, and closes when its device is signed out"
   const server = await createServer();
   const url = await server.listen();
   const newLink = () =>
-    ServerLink.open(new Phone({ ports: { network: fetchNetwork } }).ports, { defaultAddress: url });
+    ServerLink.open(new Phone({ ports: { network: httpNetwork } }).ports, { defaultAddress: url });
   const [first, second] = [await newLink(), await newLink()];
   await signUp(first, form);
   await signIn(second, form);

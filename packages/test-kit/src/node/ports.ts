@@ -21,7 +21,7 @@ export const systemClock: Clock = {
 };
 
 /** Not `fetch`, which under Node keeps several copies of each body. */
-export const fetchNetwork: Network = {
+export const httpNetwork: Network = {
   async send({ url, method, headers, body, signal }) {
     try {
       const response = await new Promise<IncomingMessage>((resolve, reject) => {
@@ -42,6 +42,6 @@ export function nodePorts(folder: string) {
     crypto: nodeCrypto,
     databases: diskDatabases(join(folder, "databases")),
     files: diskFiles(join(folder, "files")),
-    network: fetchNetwork,
+    network: httpNetwork,
   } satisfies Partial<Ports>;
 }

@@ -2,7 +2,7 @@ import { onTestFinished } from "vitest";
 
 import { createServer } from "@photo-vault/server";
 import type { ServerOptions } from "@photo-vault/server";
-import { fetchNetwork, Phone } from "@photo-vault/test-kit";
+import { httpNetwork, Phone } from "@photo-vault/test-kit";
 
 import { ServerLink } from "../server-link.ts";
 
@@ -16,7 +16,7 @@ export async function startAccounts(options: ServerOptions = {}) {
   const defaultAddress = await server.listen();
   const relaunch = (phone: Phone) => ServerLink.open(phone.restart(), { defaultAddress });
   async function newDevice() {
-    const phone = new Phone({ server: { handle: fetchNetwork.send, connect: server.connect } });
+    const phone = new Phone({ server: { handle: httpNetwork.send, connect: server.connect } });
     return { phone, link: await relaunch(phone) };
   }
   return { server, clock, newDevice, relaunch };
