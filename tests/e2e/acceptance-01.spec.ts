@@ -34,8 +34,9 @@ for (const [kind, makePhotos] of Object.entries(photoSets)) {
       [],
     );
 
-    await server.stop();
     await device.page.reload();
+    await expect(device.id("lock-screen")).toBeVisible();
+    await server.stop();
     await unlock(device);
     await device.id("album-tile").click();
     await expect(device.id("item-tile")).toHaveCount(3);
