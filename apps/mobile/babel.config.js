@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ["babel-preset-expo"],
-  // file-type has regular expressions with the `v` flag, which Hermes cannot compile.
-  plugins: ["@babel/plugin-transform-unicode-sets-regex"],
-};
+module.exports = { presets: ["babel-preset-expo"] };
