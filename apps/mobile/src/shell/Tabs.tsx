@@ -4,6 +4,8 @@ import FileText from "lucide-react-native/icons/file-text";
 import Images from "lucide-react-native/icons/images";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Settings from "lucide-react-native/icons/settings";
+import { Platform } from "react-native";
+import type { ViewStyle } from "react-native";
 
 import { TabBar, useTranslation } from "../kit";
 import type { TabRoutes } from "../navigation/routes";
@@ -13,6 +15,8 @@ import { tabScreens } from "./screens";
 type TabName = keyof TabRoutes;
 
 const icons = { Vault: Images, Documents: FileText, Chats: MessageCircle, Settings };
+// A browser keeps other tabs under the one in front, where the keyboard would still reach them.
+const behind = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function InsetTabBar({ state, navigation, descriptors }: BottomTabBarProps) {
@@ -34,7 +38,10 @@ export function Tabs() {
   const names = (Object.keys(icons) as TabName[]).filter((name) => hasChats || name !== "Chats");
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ navigation }) => ({
+        headerShown: false,
+        sceneStyle: navigation.isFocused() ? null : behind,
+      })}
       tabBar={(props) => <InsetTabBar {...props} />}
     >
       {names.map((name) => {
