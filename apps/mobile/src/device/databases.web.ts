@@ -5,9 +5,10 @@ import { rethrow } from "./browser/faults";
 import { WorkerLink } from "./browser/worker";
 import type { SqliteWorker } from "./workers/sqlite.worker";
 
+const worker = new WorkerLink<SqliteWorker>("sqlite");
+
 /** Claims the browser's storage for this tab until it closes. Throws `otherTab`. */
 export async function openDatabases(): Promise<Databases> {
-  const worker = new WorkerLink<SqliteWorker>("sqlite");
   if (!(await worker.call((sqlite) => sqlite.start()).catch(rethrow))) {
     worker.stop();
     throw new AppError("otherTab");

@@ -72,9 +72,11 @@ export const galleryPicker: GalleryPicker = {
     }
   },
 
-  thumbnail: (entry) =>
+  thumbnail: (entry, signal) =>
     new Promise((resolve) => {
-      wanted.push(() => draw(entry).then(resolve, () => resolve(null)));
+      wanted.push(async () =>
+        resolve(signal?.aborted ? null : await draw(entry).catch(() => null)),
+      );
       void drawing(() => wanted.pop()?.());
     }),
 };

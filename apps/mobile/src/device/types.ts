@@ -24,7 +24,7 @@ export interface GalleryPicker {
   /** Photos and videos, newest first, a page at a time. */
   list(): AsyncIterable<GalleryEntry[]>;
   /** A small picture for the grid, never cached on disk. Null where there is none. */
-  thumbnail(entry: GalleryEntry): Promise<MediaUrl | null>;
+  thumbnail(entry: GalleryEntry, signal?: AbortSignal): Promise<MediaUrl | null>;
 }
 
 /** System pickers that hand over copies, so the originals stay. An empty list means cancelled. */

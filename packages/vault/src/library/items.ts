@@ -1,4 +1,4 @@
-import { AppError, codeOf, fromBase64, readAll, withOpen } from "@photo-vault/core";
+import { AppError, codeOf, fromBase64, readAll, sourceOf, withOpen } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
 
 import { renderPreview } from "../media/preview.ts";
@@ -27,6 +27,8 @@ export class Items {
   fetchPreview: ((item: Item) => Promise<void>) | undefined;
   readonly #session: Session;
   readonly #records: Records;
+  /** Tiles ask again at every change, and a failed decoding is slow. */
+  readonly #undecodable = new Set<string>();
 
   constructor(session: Session, records: Records) {
     this.#session = session;
@@ -101,11 +103,32 @@ export class Items {
   }
 
   async #redraw(item: Item): Promise<Uint8Array | null> {
+    if (this.#undecodable.has(item.id)) return null;
     const [part] = item.parts;
     const rendering = await withOpen(this.open(item, part), (source) =>
       renderPreview(this.#session.ports, source, { ...item, mime: part.mime }),
-    ).catch(() => null);
+    ).catch(() => undefined);
+    if (rendering === null) this.#undecodable.add(item.id);
+    // One that cannot be stored, as on a full disk, is still shown.
+    if (rendering) await this.#replacePreview(item, rendering.jpeg).catch(() => {});
     return rendering?.jpeg ?? null;
+  }
+
+  async #replacePreview(seen: Item, jpeg: Uint8Array): Promise<void> {
+    const { files } = this.#session.slot;
+    const records = this.#records;
+    const preview = await files.write(fromBase64(seen.key), sourceOf(jpeg));
+    const old = seen.preview ? [seen.preview.id] : [];
+    try {
+      await records.inTurn(async () => {
+        const item = await this.get(seen.id);
+        if (item.preview?.id !== seen.preview?.id) return;
+        const changed = await records.put(records.stamped(item, { preview }));
+        await records.commit([changed, files.keep([preview.id]), files.release(old)]);
+      });
+    } finally {
+      await files.discard([preview.id, ...old]);
+    }
   }
 
   change(ids: readonly string[], change: ItemChange): Promise<void> {

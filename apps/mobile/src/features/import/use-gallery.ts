@@ -29,11 +29,11 @@ export function useGalleryThumbnail(entry: GalleryEntry): string | undefined {
   const [shown, setShown] = useState<{ entry: GalleryEntry; url: MediaUrl | null }>();
   useEffect(() => {
     // A picture that will not load keeps its plain tile, and can still be imported.
-    const loading = galleryPicker.thumbnail(entry).catch(() => null);
-    let mounted = true;
-    void loading.then((url) => mounted && setShown({ entry, url }));
+    const gone = new AbortController();
+    const loading = galleryPicker.thumbnail(entry, gone.signal).catch(() => null);
+    void loading.then((url) => !gone.signal.aborted && setShown({ entry, url }));
     return () => {
-      mounted = false;
+      gone.abort();
       void loading.then((url) => url?.release());
     };
   }, [entry]);
