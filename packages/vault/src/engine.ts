@@ -5,6 +5,7 @@ import type { Argon2Cost } from "@photo-vault/core";
 
 import { keyringFacts } from "./access/context.ts";
 import type { AccessContext } from "./access/context.ts";
+import { createDemoMove } from "./access/demo-move.ts";
 import { DeviceStore } from "./access/device-store.ts";
 import { Door } from "./access/door.ts";
 import { createEnrolment } from "./access/enrolment.ts";
@@ -23,6 +24,7 @@ import { clearDevice, markWipe } from "./access/wipe.ts";
 import { ServerLink } from "./account/server-link.ts";
 import { checkIn } from "./account/sign-in.ts";
 import { Uploader } from "./cloud/uploader.ts";
+import { guardMotion } from "./motion/guard.ts";
 import type { Ports } from "./ports/index.ts";
 
 export interface EngineOptions {
@@ -67,6 +69,7 @@ async function loadContext(ports: Ports, options: EngineOptions): Promise<Access
     phase: keyring.exists ? "locked" : "welcome",
     security,
     waitMs: 0,
+    lock: { count: 0, faceDown: false },
     covered: false,
   }));
   const tries = new Tries(ports.clock, store, (waitMs) => state.setState({ waitMs }));
@@ -123,6 +126,19 @@ export async function createEngine(device: Ports, options: EngineOptions) {
     },
   });
 
+  const motion = guardMotion(ports, state, {
+    onFaceDown: () => door.lock("locked", true),
+    onShake() {
+      const { security, session, hasDecoy } = state.getState();
+      const toDecoy = security.shakeAction === "decoy";
+      // The hand is still shaking when the decoy opens.
+      if (toDecoy && session?.kind === "decoy") return;
+      // A switch that fails ends on the Lock screen.
+      if (toDecoy && hasDecoy) door.switchToDecoy().catch(() => {});
+      else lock();
+    },
+  });
+
   const stops = [
     ports.network.onReconnect(checkStanding),
     link.status.subscribe(({ standing }) => {
@@ -143,6 +159,7 @@ export async function createEngine(device: Ports, options: EngineOptions) {
     ports,
     state,
     link,
+    motion,
     lock,
     wipe,
     hasOpened: () => door.hasOpened,
@@ -150,6 +167,7 @@ export async function createEngine(device: Ports, options: EngineOptions) {
     ...presence,
     ...createUnlocking(context, door),
     ...createKeyChanges(context, door),
+    ...createDemoMove(context, door),
     ...createPreferences(ports.settings, state),
 
     /** The real vault's slot, open even while locked, for what arrives then. Null before a first PIN. */

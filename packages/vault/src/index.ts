@@ -35,3 +35,7 @@ export * from "./library/export.ts";
 export * from "./library/overview.ts";
 export * from "./library/watch.ts";
 export type { People, PinnedPerson } from "./people/people.ts";
+export type { DemoItems } from "./access/demo-move.ts";
+export * from "./access/intruders.ts";
+export { iconVariants, shakeActions, type IconVariant } from "./access/preferences.ts";
+export * from "./self-check.ts";

@@ -76,3 +76,15 @@ export interface PdfViewProps {
   onPage: (page: number, count: number) => void;
   onError: (error: unknown) => void;
 }
+
+export interface ScreenCapture {
+  canBlock: boolean;
+  /** Screenshots stay blocked until every caller that blocked them has allowed them again. */
+  block(caller: string): Promise<void>;
+  allow(caller: string): Promise<void>;
+  /** The system's own cover in the app switcher, which is there before JavaScript can draw one. */
+  hideFromSwitcher(): Promise<void>;
+  isRecorded(): Promise<boolean>;
+  /** Calls back when a recording starts. Returns a function that stops listening. */
+  onRecording(listener: () => void): () => void;
+}

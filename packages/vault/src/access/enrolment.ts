@@ -3,7 +3,6 @@ import type { Argon2Cost, Profile, SecretKey, SignInForm, SignUpForm } from "@ph
 
 import { signIn, signUp } from "../account/sign-in.ts";
 import type { SignedIn } from "../account/sign-in.ts";
-import { keyringFacts } from "./context.ts";
 import type { AccessContext } from "./context.ts";
 import type { Door } from "./door.ts";
 import { checkNewPin } from "./pin.ts";
@@ -86,15 +85,20 @@ export function createEnrolment(context: AccessContext, door: Door, pinCost: Arg
     },
     /** On the Lock screen this is "Forgot PIN": only the device's own account is let in. */
     signIn: (form: SignInForm) => enterWith((ownerId) => signIn(link, form, ownerId)),
+    /** After the server has refused the tokens without revoking the device. All data stays. */
+    async signInAgain(form: SignInForm): Promise<void> {
+      const { session, vault } = state.getState();
+      if (!session?.account) throw new AppError("forbidden");
+      (await signIn(link, form, session.account.userId)).key.destroy();
+      // Sync reports its own failures, on the items and in its status.
+      vault?.cloud?.sync().catch(() => {});
+    },
     /** Ends PIN Setup and opens the vault. After an error it can be called again. */
     setPin(pin: string, extras: PinExtras = {}): Promise<void> {
       const { signal } = door;
       return inTurn(() => finish(pin, extras, signal)).finally(() => {
-        const { phase } = state.getState();
         // A lock that came while the keyring was being written could not know of it.
-        const stranded = phase === "welcome" && keyring.exists;
-        if (phase !== "pinSetup") state.setState(keyringFacts(keyring));
-        if (stranded) door.lock("locked");
+        if (state.getState().phase === "welcome" && keyring.exists) door.lock("locked");
       });
     },
     /** A first PIN for an empty vault guards nothing yet, so its setup survives a look at another app. */

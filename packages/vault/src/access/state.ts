@@ -26,6 +26,8 @@ export interface EngineState extends Unlocked {
   biometrics: boolean;
   /** How long until the next PIN may be tried. */
   waitMs: number;
+  /** How many locks there have been since launch, and whether the last was for lying face down. */
+  lock: { count: number; faceDown: boolean };
   /** The app is not in front, so an opaque cover hides it. */
   covered: boolean;
 }

@@ -72,7 +72,7 @@ export function createUnlocking(context: AccessContext, door: Door) {
 
     confirmWithBiometrics: (prompt: string) =>
       whileIn("open", async () => {
-        door.deviceKey();
+        if (state.getState().session?.kind === "decoy") throw new AppError("forbidden");
         (await keyFromBiometrics(prompt)).destroy();
       }),
 
