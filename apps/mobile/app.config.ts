@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   version: "0.1.0",
   platforms: ["ios", "android", "web"],
   orientation: "portrait",
-  icon: "./assets/icon.png",
+  icon: "./assets/icons/default.png",
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
@@ -30,7 +30,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
-    adaptiveIcon: { foregroundImage: "./assets/icon-mark.png", backgroundColor: ink },
+    adaptiveIcon: { foregroundImage: "./assets/icons/default-mark.png", backgroundColor: ink },
     allowBackup: false,
     // Without it Android 12 and later sample five times a second, too slowly to see a shake.
     permissions: ["android.permission.HIGH_SAMPLING_RATE_SENSORS"],
@@ -40,8 +40,9 @@ const config: ExpoConfig = {
       "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
-  web: { bundler: "metro", output: "single", favicon: "./assets/icon.png" },
+  web: { bundler: "metro", output: "single", favicon: "./assets/icons/default.png" },
   plugins: [
+    "./plugins/with-disguises",
     "./plugins/with-android-privacy",
     ["expo-notifications", { enableRemoteNotifications: false }],
     // Blank, so that a disguised icon does not open on the real one.

@@ -162,7 +162,6 @@ export async function createEngine(device: Ports, options: EngineOptions) {
     motion,
     lock,
     wipe,
-    hasOpened: () => door.hasOpened,
     ...enrolment,
     ...presence,
     ...createUnlocking(context, door),

@@ -67,12 +67,15 @@ async function flushing({ crypto, files }: Ports): Promise<CheckResult> {
 }
 
 /** The user has laid the phone screen up, so z must read +1. */
-async function sensor({ motion, clock }: Ports): Promise<CheckResult> {
+async function sensor({ motion, clock }: Ports, signal: AbortSignal): Promise<CheckResult> {
   let z: number | undefined;
   const stop = motion.listen((sample) => {
     if (Number.isFinite(sample.z)) z = sample.z;
   });
-  await new Promise<void>((resolve) => clock.after(SENSOR_MS, resolve));
+  await new Promise<void>((resolve) => {
+    clock.after(SENSOR_MS, resolve);
+    signal.addEventListener("abort", () => resolve());
+  });
   stop();
   if (z === undefined) return "unavailable";
   return Math.abs(z) > -FACE_DOWN_G ? verdict(z > 0) : "notFlat";
@@ -84,8 +87,8 @@ export type CheckName = keyof typeof checks;
 export const checkNames = Object.keys(checks) as CheckName[];
 
 /** Tries one of the things that the vault relies on, on this very device. Never throws. */
-export function runCheck(ports: Ports, name: CheckName): Promise<CheckResult> {
-  return checks[name](ports).catch((error: unknown) =>
+export function runCheck(ports: Ports, name: CheckName, signal: AbortSignal): Promise<CheckResult> {
+  return checks[name](ports, signal).catch((error: unknown) =>
     codeOf(error) === "unavailable" ? "unavailable" : "failed",
   );
 }

@@ -4,6 +4,7 @@ import type {
   Alarms,
   GalleryAccess,
   GalleryPick,
+  IconVariant,
   IncomingFile,
   Destination,
 } from "@photo-vault/vault";
@@ -87,4 +88,14 @@ export interface ScreenCapture {
   isRecorded(): Promise<boolean>;
   /** Calls back when a recording starts. Returns a function that stops listening. */
   onRecording(listener: () => void): () => void;
+}
+
+export interface AppIcon {
+  /** `name` is for a browser's tab. A phone's launcher has its own. */
+  show(variant: IconVariant, name: string): Promise<void>;
+}
+
+export interface SilentCameraProps {
+  /** Called once, with null where the camera gave no picture. */
+  onShot: (photo: IncomingFile | null) => void;
 }

@@ -20,6 +20,12 @@ export type Routes = {
   Import: { albumId: string };
   ImportProgress: undefined;
   Originals: undefined;
+  Security: undefined;
+  ChoosePin: { which: "real" | "decoy" };
+  IntruderLog: undefined;
+  SelfCheck: undefined;
+  LeaveDemo: { by: "signUp" | "signIn" };
+  SignInAgain: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

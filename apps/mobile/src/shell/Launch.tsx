@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { PrivacyCover } from "../features/lock/PrivacyCover";
+import { Defences } from "../features/lock/Defences";
 import { startEngine } from "../session/engine";
 import { Gate } from "./Gate";
 import { Failure, Recovery } from "./Recovery";
@@ -26,7 +26,7 @@ export function Launch() {
       <Recovery>
         <Gate />
       </Recovery>
-      <PrivacyCover />
+      <Defences />
     </>
   );
 }

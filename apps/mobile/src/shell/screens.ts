@@ -4,6 +4,12 @@ import type { ComponentType } from "react";
 import { ImportProgressScreen } from "../features/import/ImportProgressScreen";
 import { ImportScreen } from "../features/import/ImportScreen";
 import { OriginalsScreen } from "../features/import/OriginalsScreen";
+import { SecurityScreen } from "../features/lock/security/SecurityScreen";
+import { ChoosePinScreen } from "../features/lock/security/ChoosePinScreen";
+import { IntruderLogScreen } from "../features/lock/security/IntruderLogScreen";
+import { SelfCheckScreen } from "../features/settings/SelfCheckScreen";
+import { LeaveDemoScreen } from "../features/welcome/LeaveDemoScreen";
+import { SignInAgainScreen } from "../features/welcome/SignInAgainScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { AlbumScreen } from "../features/vault/AlbumScreen";
 import { TrashScreen } from "../features/vault/TrashScreen";
@@ -27,6 +33,12 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
   ImportProgress: { load: () => ImportProgressScreen },
   Originals: { load: () => OriginalsScreen },
   Trash: { load: () => TrashScreen },
+  Security: { load: () => SecurityScreen },
+  ChoosePin: { load: () => ChoosePinScreen },
+  IntruderLog: { load: () => IntruderLogScreen },
+  SelfCheck: { load: () => SelfCheckScreen },
+  LeaveDemo: { load: () => LeaveDemoScreen },
+  SignInAgain: { load: () => SignInAgainScreen },
 };
 
 export const tabScreens: { [Name in keyof TabRoutes]?: () => ComponentType } = {

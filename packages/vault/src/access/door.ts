@@ -18,8 +18,6 @@ export class Door {
   readonly #context: AccessContext;
   #stretch = new AbortController();
   #deviceKey: SecretKey | undefined;
-  /** Whether any vault has been open since launch. */
-  hasOpened = false;
 
   constructor(context: AccessContext) {
     this.#context = context;
@@ -153,7 +151,6 @@ export class Door {
     if (signal.aborted) throw new AppError("locked");
     const { state, keyring } = this.#context;
     this.#deviceKey = deviceKey;
-    this.hasOpened = true;
     state.setState({ ...nothingOpen, ...keyringFacts(keyring), ...opened, phase: "open" });
   }
 }

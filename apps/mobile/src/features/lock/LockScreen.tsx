@@ -4,13 +4,15 @@ import { useState } from "react";
 import { Button, formatDuration, Sheet, Text, useTranslation } from "../../kit";
 import { SignInPage } from "../../session/AccountPages";
 import { getEngine, useEngine } from "../../session/engine";
+import { Disguise } from "./disguises/Disguise";
 import { PinPage } from "./PinPage";
 import { useBiometricUnlock } from "./use-biometric-unlock";
 
-function Keypad({ onForgot }: { onForgot: () => void }) {
+function Keypad({ revealed, onForgot }: { revealed: boolean; onForgot: () => void }) {
   const { t } = useTranslation("lock");
   const waitSeconds = useEngine((state) => Math.ceil(state.waitMs / 1000));
-  const biometrics = useBiometricUnlock();
+  const biometrics = useBiometricUnlock(revealed);
+  const faceDown = useEngine((state) => state.lock.faceDown);
   const waiting =
     waitSeconds > 0 ? t("wait", { time: formatDuration(waitSeconds * 1000) }) : undefined;
   return (
@@ -18,7 +20,7 @@ function Keypad({ onForgot }: { onForgot: () => void }) {
       testID="lock-screen"
       icon={Lock}
       title={t("title")}
-      body={biometrics.failure}
+      body={biometrics.failure ?? (faceDown ? t("faceDown") : undefined)}
       notice={waiting}
       disabled={waiting !== undefined}
       onSubmit={getEngine().unlock}
@@ -39,6 +41,10 @@ function Keypad({ onForgot }: { onForgot: () => void }) {
 export function LockScreen() {
   const { t } = useTranslation("lock");
   const owner = useEngine((state) => state.owner);
+  const variant = useEngine((state) => state.security.iconVariant);
+  // Leaving the app locks again, which brings the disguise back and drops half a PIN.
+  const locks = useEngine((state) => state.lock.count);
+  const [revealedAt, setRevealedAt] = useState<number>();
   const [forgot, setForgot] = useState(false);
   const back = () => setForgot(false);
 
@@ -52,9 +58,12 @@ export function LockScreen() {
       />
     );
   }
+  if (variant !== "default" && revealedAt !== locks) {
+    return <Disguise variant={variant} onReveal={() => setRevealedAt(locks)} />;
+  }
   return (
     <>
-      <Keypad onForgot={() => setForgot(true)} />
+      <Keypad key={locks} revealed={variant !== "default"} onForgot={() => setForgot(true)} />
       {forgot && (
         <Sheet title={t("forgot.demoTitle")} onClose={back}>
           <Text tone="secondary">{t("forgot.demoBody")}</Text>

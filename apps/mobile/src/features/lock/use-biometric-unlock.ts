@@ -5,13 +5,14 @@ import { codeOf } from "@photo-vault/core";
 import { errorText, useTranslation } from "../../kit";
 import { getEngine, useEngine, withSystemDialog } from "../../session/engine";
 
-export function useBiometricUnlock() {
+/** `revealed`: the user has just asked for the keypad, from behind a disguise. */
+export function useBiometricUnlock(revealed: boolean) {
   const { t } = useTranslation("lock");
   const enabled = useEngine((state) => state.biometrics);
   const covered = useEngine((state) => state.covered);
   const [failure, setFailure] = useState<string>();
   const asking = useRef(false);
-  const cameBack = useRef(!getEngine().hasOpened());
+  const cameBack = useRef(revealed || getEngine().state.getState().lock.count === 0);
 
   function ask() {
     if (asking.current) return;

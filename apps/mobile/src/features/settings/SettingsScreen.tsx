@@ -1,6 +1,9 @@
 import { Rows, Screen, useTranslation } from "../../kit";
 import { useSession } from "../../session/engine";
+import { SignInBanner } from "../../session/SignInBanner";
 import { LanguageRow, ThemeRow } from "./AppearanceRows";
+import { DemoRows } from "./DemoRows";
+import { PrivacyRows } from "./PrivacyRows";
 
 export function SettingsScreen() {
   const { t } = useTranslation("settings");
@@ -19,6 +22,9 @@ export function SettingsScreen() {
 
   return (
     <Screen title={t("title")} testID="settings-screen">
+      <SignInBanner />
+      <DemoRows />
+      <PrivacyRows />
       <Rows title={t("appearance")}>
         <ThemeRow />
         <LanguageRow />

@@ -64,6 +64,7 @@ export interface Option<Value> {
   label: string;
   detail?: string;
   icon?: Glyph;
+  leading?: ReactNode;
   danger?: boolean;
   disabled?: boolean;
   testID?: string;

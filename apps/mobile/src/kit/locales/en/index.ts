@@ -4,6 +4,8 @@ import common from "./common.json";
 import errors from "./errors.json";
 import importing from "./import.json";
 import lock from "./lock.json";
+import security from "./security.json";
+import disguise from "./disguise.json";
 import settings from "./settings.json";
 import shell from "./shell.json";
 import vault from "./vault.json";
@@ -14,6 +16,8 @@ export const en = {
   common,
   vault,
   viewer,
+  disguise,
+  security,
   welcome,
   lock,
   import: importing,
