@@ -28,7 +28,11 @@ const labelOf = (name) => `disguise_${name.toLowerCase()}`;
 function iconOf(name) {
   const file = `./assets/icons/${name.toLowerCase()}`;
   const backgroundColor = grounds[name.toLowerCase()];
-  return { name, ios: `${file}.png`, android: { foregroundImage: `${file}-mark.png`, backgroundColor } };
+  return {
+    name,
+    ios: `${file}.png`,
+    android: { foregroundImage: `${file}-mark.png`, backgroundColor },
+  };
 }
 
 function withLabels(config) {
@@ -39,7 +43,10 @@ function withLabels(config) {
         (name, index) => `  <string name="${labelOf(name)}">${words[index]}</string>\n`,
       );
       await mkdir(folder, { recursive: true });
-      await writeFile(join(folder, "disguises.xml"), `<resources>\n${strings.join("")}</resources>\n`);
+      await writeFile(
+        join(folder, "disguises.xml"),
+        `<resources>\n${strings.join("")}</resources>\n`,
+      );
     }
     return mod;
   };

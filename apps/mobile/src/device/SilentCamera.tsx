@@ -13,7 +13,8 @@ const EXPOSURE_MS = 400;
 const PATIENCE_MS = 8000;
 const WIDTH = 1080;
 
-export const requestSilentCamera = async () => (await Camera.requestCameraPermissionsAsync()).granted;
+export const requestSilentCamera = async () =>
+  (await Camera.requestCameraPermissionsAsync()).granted;
 
 /** A reference, not a file: what a kill leaves in the camera's folder would be imported, and synced. */
 async function shoot(camera: CameraView): Promise<IncomingFile> {

@@ -10,7 +10,8 @@ let left: IconName | undefined;
 
 export const appIcon: AppIcon = {
   async show(variant) {
-    const name = variant === "default" ? null : variant.replace(/^./u, (first) => first.toUpperCase());
+    const name =
+      variant === "default" ? null : variant.replace(/^./u, (first) => first.toUpperCase());
     const current = getAppIconName();
     // The library always turns off the entry that started the activity, so a second change before
     // the app is opened anew would leave two icons. The next launch makes that change instead.

@@ -16,7 +16,11 @@ export function SignInBanner() {
       tone="warning"
       icon={CloudOff}
       text={t("again.banner")}
-      action={{ label: t("signIn"), testID: "sign-in-again", onPress: () => navigation.navigate("SignInAgain") }}
+      action={{
+        label: t("signIn"),
+        testID: "sign-in-again",
+        onPress: () => navigation.navigate("SignInAgain"),
+      }}
     />
   );
 }

@@ -5,8 +5,8 @@ import { recordIntruder } from "@photo-vault/vault";
 import type { IncomingFile } from "@photo-vault/vault";
 
 import { appIcon } from "../../device/app-icon";
-import { SilentCamera } from "../../device/SilentCamera";
 import { screenCapture } from "../../device/screen-capture";
+import { SilentCamera } from "../../device/SilentCamera";
 import { useTheme, useTranslation } from "../../kit";
 import { getEngine, useEngine } from "../../session/engine";
 import { useCaptureBlock } from "../../session/use-capture-block";
@@ -26,7 +26,9 @@ function Cover() {
   }, []);
 
   if (!covered) return null;
-  return <View testID="cover" style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]} />;
+  return (
+    <View testID="cover" style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]} />
+  );
 }
 
 function ScreenshotBlock() {

@@ -33,8 +33,19 @@ export function PrivacyRows() {
         testID="setting-stealth"
         onChange={(on) => engine.setSecurity({ stealth: on })}
       />
-      <LinkRow icon={Stethoscope} label={t("selfCheck.title")} testID="setting-self-check" onPress={() => navigation.navigate("SelfCheck")} />
-      <LinkRow icon={Lock} label={t("lockNow")} chevron={false} testID="lock-now" onPress={engine.lock} />
+      <LinkRow
+        icon={Stethoscope}
+        label={t("selfCheck.title")}
+        testID="setting-self-check"
+        onPress={() => navigation.navigate("SelfCheck")}
+      />
+      <LinkRow
+        icon={Lock}
+        label={t("lockNow")}
+        chevron={false}
+        testID="lock-now"
+        onPress={engine.lock}
+      />
     </Rows>
   );
 }

@@ -31,7 +31,9 @@ export function SelfCheckScreen() {
     }
   }
 
-  const footer = <Button kind="primary" label={t("selfCheck.run")} testID="run-self-check" onPress={run} />;
+  const footer = (
+    <Button kind="primary" label={t("selfCheck.run")} testID="run-self-check" onPress={run} />
+  );
   return (
     <Screen title={t("selfCheck.title")} footer={footer} testID="self-check-screen">
       <Text tone="secondary">{t("selfCheck.body")}</Text>
@@ -44,12 +46,16 @@ export function SelfCheckScreen() {
               testID={`check-${name}`}
               label={t(`selfCheck.names.${name}`)}
               detail={t(`selfCheck.results.${result ?? "notRun"}`)}
-              leading={result ? <Icon {...marks[result]} /> : <Icon icon={CircleDashed} tone="tertiary" />}
+              leading={
+                result ? <Icon {...marks[result]} /> : <Icon icon={CircleDashed} tone="tertiary" />
+              }
             />
           );
         })}
       </Rows>
-      {Object.values(results).includes("failed") && <Banner tone="danger" text={t("selfCheck.advice")} />}
+      {Object.values(results).includes("failed") && (
+        <Banner tone="danger" text={t("selfCheck.advice")} />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,10 @@ export function Calculator() {
   const styles = useStyles();
   const { t } = useTranslation("disguise");
   const [sum, dispatch] = useReducer(press, emptySum);
-  const keys = [...Array.from(ROWS.join(""), (key) => [key, key] as const), ...Object.entries(KEYBOARD)];
+  const keys = [
+    ...Array.from(ROWS.join(""), (key) => [key, key] as const),
+    ...Object.entries(KEYBOARD),
+  ];
   useKeys(Object.fromEntries(keys.map(([typed, key]) => [typed, () => dispatch(key)])));
   const shown = shownOf(sum) ?? t("calculator.error");
 
@@ -32,7 +35,11 @@ export function Calculator() {
           {Array.from(row, (key) => {
             const last = row.endsWith(key);
             return (
-              <Tap key={key} onPress={() => dispatch(key)} style={[styles.cell, key === "0" && styles.wide]}>
+              <Tap
+                key={key}
+                onPress={() => dispatch(key)}
+                style={[styles.cell, key === "0" && styles.wide]}
+              >
                 <View style={[styles.key, last && styles.operator]}>
                   <Text variant="hero" tone={last ? "onFill" : "text"} maxFontSizeMultiplier={1.3}>
                     {key}

@@ -26,7 +26,14 @@ export function Clock() {
     <View style={faceStyles.centre}>
       <Dial marks={HOURS}>
         {hands.map(({ turn, length, width, colour }) => (
-          <Line key={length} y2={-length} stroke={colour} strokeWidth={width} strokeLinecap="round" transform={`rotate(${turn})`} />
+          <Line
+            key={length}
+            y2={-length}
+            stroke={colour}
+            strokeWidth={width}
+            strokeLinecap="round"
+            transform={`rotate(${turn})`}
+          />
         ))}
       </Dial>
       <Text style={faceStyles.figure}>{formatDate(now.getTime(), "time")}</Text>

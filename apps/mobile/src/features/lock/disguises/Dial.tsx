@@ -26,7 +26,12 @@ export function Dial({ marks, turn = 0, children }: DialProps) {
         <Circle r={49} fill={colors.card} stroke={colors.outline} strokeWidth={0.4} />
         <G transform={`rotate(${turn})`} stroke={colors.tertiary} strokeWidth={0.5}>
           {Array.from({ length: TICKS }, (_, tick) => (
-            <Line key={tick} y1={-46} y2={tick % 5 ? -44.5 : -42} transform={`rotate(${tick * 6})`} />
+            <Line
+              key={tick}
+              y1={-46}
+              y2={tick % 5 ? -44.5 : -42}
+              transform={`rotate(${tick * 6})`}
+            />
           ))}
         </G>
         {marks.map((mark, index) => {

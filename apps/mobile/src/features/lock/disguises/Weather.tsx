@@ -32,13 +32,20 @@ export function Weather() {
     <>
       <View style={faceStyles.centre}>
         <Icon icon={skies[today.sky]} size={72} />
-        <Text style={faceStyles.figure}>{Math.round(today.low + warmth * (today.high - today.low))}°</Text>
+        <Text style={faceStyles.figure}>
+          {Math.round(today.low + warmth * (today.high - today.low))}°
+        </Text>
         <Text variant="reading">{t(`weather.${today.sky}`)}</Text>
         <Text tone="secondary">{t("weather.range", today)}</Text>
       </View>
       <Rows>
         {week.map(({ date, sky, high, low }) => (
-          <ValueRow key={date.day()} icon={skies[sky]} label={weekday.format(date.toDate())} value={`${high}° / ${low}°`} />
+          <ValueRow
+            key={date.day()}
+            icon={skies[sky]}
+            label={weekday.format(date.toDate())}
+            value={`${high}° / ${low}°`}
+          />
         ))}
       </Rows>
     </>

@@ -23,7 +23,10 @@ const bindsTightly = (operator: Operator) => operator === "×" || operator === "
 const written = (value: number) => String(Number(value.toPrecision(MOST_DIGITS)));
 
 const total = (waiting: Sum["waiting"], entry: string) =>
-  waiting.reduceRight((right, { value, operator }) => operations[operator](value, right), Number(entry));
+  waiting.reduceRight(
+    (right, { value, operator }) => operations[operator](value, right),
+    Number(entry),
+  );
 
 function typeDigit(sum: Sum, key: string): Sum {
   const typed = sum.last === "digit" ? sum.entry : "0";

@@ -26,7 +26,11 @@ export function ChoosePinScreen({ navigation, route }: ScreenProps<"ChoosePin">)
 
   const page =
     route.params.which === "real"
-      ? { title: t("chooseNew"), body: t(isDemo ? "chooseDemoBody" : "chooseBody"), onChosen: changePin }
+      ? {
+          title: t("chooseNew"),
+          body: t(isDemo ? "chooseDemoBody" : "chooseBody"),
+          onChosen: changePin,
+        }
       : { title: t("decoy.choose"), body: t("decoy.chooseBody"), onChosen: setDecoyPin };
   return <NewPin {...page} testID="choose-pin" onBack={navigation.goBack} />;
 }

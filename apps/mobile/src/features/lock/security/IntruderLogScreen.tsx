@@ -10,7 +10,18 @@ import type { IntruderShot } from "@photo-vault/vault";
 
 import { mediaUrls } from "../../../device/media-url";
 import type { MediaUrl } from "../../../device/types";
-import { confirm, Empty, formatDate, IconButton, makeStyles, Screen, showError, Spinner, Text, useTranslation } from "../../../kit";
+import {
+  confirm,
+  Empty,
+  formatDate,
+  IconButton,
+  makeStyles,
+  Screen,
+  showError,
+  Spinner,
+  Text,
+  useTranslation,
+} from "../../../kit";
 import { useEngine, useVault } from "../../../session/engine";
 
 function Photo({ shot }: { shot: IntruderShot }) {
@@ -34,7 +45,13 @@ function Photo({ shot }: { shot: IntruderShot }) {
   return (
     <View style={styles.photo}>
       {uri && (
-        <Image source={{ uri }} alt={t("intruders.photo")} cachePolicy="none" contentFit="contain" style={styles.fill} />
+        <Image
+          source={{ uri }}
+          alt={t("intruders.photo")}
+          cachePolicy="none"
+          contentFit="contain"
+          style={styles.fill}
+        />
       )}
     </View>
   );
@@ -57,7 +74,12 @@ function Entry({ shot, onDelete }: { shot: IntruderShot; onDelete: () => Promise
             </Text>
           )}
         </View>
-        <IconButton icon={Trash} label={t("common:delete")} testID="intruder-delete" onPress={onDelete} />
+        <IconButton
+          icon={Trash}
+          label={t("common:delete")}
+          testID="intruder-delete"
+          onPress={onDelete}
+        />
       </View>
     </View>
   );
@@ -82,7 +104,10 @@ export function IntruderLogScreen() {
     <Screen title={t("intruders.log")} scroll={!shots?.length} testID="intruder-log-screen">
       {!shots && <Spinner />}
       {shots?.length === 0 && (
-        <Empty title={t("intruders.empty")} body={t(on ? "intruders.emptyOn" : "intruders.emptyOff")} />
+        <Empty
+          title={t("intruders.empty")}
+          body={t(on ? "intruders.emptyOn" : "intruders.emptyOff")}
+        />
       )}
       {shots && shots.length > 0 && (
         <FlashList

@@ -6,7 +6,16 @@ import { useStore } from "zustand";
 import { space } from "@photo-vault/design";
 import { shakeActions } from "@photo-vault/vault";
 
-import { chooseOption, LinkRow, makeStyles, ProgressBar, Rows, SwitchRow, Text, useTranslation } from "../../../kit";
+import {
+  chooseOption,
+  LinkRow,
+  makeStyles,
+  ProgressBar,
+  Rows,
+  SwitchRow,
+  Text,
+  useTranslation,
+} from "../../../kit";
 import { getEngine, useEngine } from "../../../session/engine";
 import { MotionBanner, useMotionAccess } from "../../../session/MotionBanner";
 
@@ -85,5 +94,10 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: space.sm,
     backgroundColor: colors.page,
   },
-  heading: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.md },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: space.md,
+  },
 }));

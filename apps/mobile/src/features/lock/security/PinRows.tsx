@@ -4,7 +4,15 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import VenetianMask from "lucide-react-native/icons/venetian-mask";
 import { useEffect, useState } from "react";
 
-import { chooseOption, confirm, LinkRow, Rows, showStatus, SwitchRow, useTranslation } from "../../../kit";
+import {
+  chooseOption,
+  confirm,
+  LinkRow,
+  Rows,
+  showStatus,
+  SwitchRow,
+  useTranslation,
+} from "../../../kit";
 import { authenticate } from "../../../session/authenticate";
 import { getEngine, useEngine, withSystemDialog } from "../../../session/engine";
 
@@ -58,7 +66,11 @@ export function PinRows() {
     });
     if (choice === "change") await choosePin("decoy");
     if (choice !== "off") return;
-    const question = { title: t("decoy.offTitle"), body: t("decoy.offBody"), action: t("decoy.turnOff") };
+    const question = {
+      title: t("decoy.offTitle"),
+      body: t("decoy.offBody"),
+      action: t("decoy.turnOff"),
+    };
     if (!(await confirm(question)) || !(await authenticate(t("pin.confirm")))) return;
     await getEngine().setDecoyPin(null);
     showStatus(t("decoy.turnedOff"));
@@ -66,7 +78,12 @@ export function PinRows() {
 
   return (
     <Rows title={t("unlocking")}>
-      <LinkRow icon={KeyRound} label={t("pin.change")} testID="change-pin" onPress={() => choosePin("real")} />
+      <LinkRow
+        icon={KeyRound}
+        label={t("pin.change")}
+        testID="change-pin"
+        onPress={() => choosePin("real")}
+      />
       <BiometricsRow />
       <LinkRow
         icon={VenetianMask}

@@ -11,7 +11,15 @@ import { iconVariants } from "@photo-vault/vault";
 import { iconPictures } from "../../../device/icon-pictures";
 import { screenCapture } from "../../../device/screen-capture";
 import { requestSilentCamera } from "../../../device/SilentCamera";
-import { chooseOption, confirm, LinkRow, Rows, Screen, SwitchRow, useTranslation } from "../../../kit";
+import {
+  chooseOption,
+  confirm,
+  LinkRow,
+  Rows,
+  Screen,
+  SwitchRow,
+  useTranslation,
+} from "../../../kit";
 import type { ScreenProps } from "../../../navigation/routes";
 import { getEngine, useEngine, withSystemDialog } from "../../../session/engine";
 import { MotionRows } from "./MotionRows";
@@ -33,7 +41,11 @@ function DisguiseRow() {
     const iconVariant = await chooseOption({ title: t("disguise.title"), body, options, selected });
     if (!iconVariant || iconVariant === selected) return;
     // Someone who does not know this could never get back in.
-    const wayIn = { title: t("disguise.wayIn"), body: t("disguise.wayInBody"), action: t("disguise.use") };
+    const wayIn = {
+      title: t("disguise.wayIn"),
+      body: t("disguise.wayInBody"),
+      action: t("disguise.use"),
+    };
     if (iconVariant === "default" || (await confirm(wayIn))) await setSecurity({ iconVariant });
   }
 
@@ -54,7 +66,8 @@ export function SecurityScreen({ navigation }: ScreenProps<"Security">) {
   const { setSecurity } = getEngine();
 
   async function setIntruderPhoto(intruderPhoto: boolean) {
-    if (intruderPhoto && !(await withSystemDialog(requestSilentCamera))) throw new AppError("noPermission");
+    if (intruderPhoto && !(await withSystemDialog(requestSilentCamera)))
+      throw new AppError("noPermission");
     await setSecurity({ intruderPhoto });
   }
 
@@ -71,7 +84,12 @@ export function SecurityScreen({ navigation }: ScreenProps<"Security">) {
           testID="setting-intruder-photo"
           onChange={setIntruderPhoto}
         />
-        <LinkRow icon={Images} label={t("intruders.log")} testID="intruder-log" onPress={() => navigation.navigate("IntruderLog")} />
+        <LinkRow
+          icon={Images}
+          label={t("intruders.log")}
+          testID="intruder-log"
+          onPress={() => navigation.navigate("IntruderLog")}
+        />
       </Rows>
       <Rows title={t("outOfSight")}>
         <SwitchRow

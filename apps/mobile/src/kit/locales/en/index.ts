@@ -1,11 +1,11 @@
 import type { ErrorCode } from "@photo-vault/core";
 
 import common from "./common.json";
+import disguise from "./disguise.json";
 import errors from "./errors.json";
 import importing from "./import.json";
 import lock from "./lock.json";
 import security from "./security.json";
-import disguise from "./disguise.json";
 import settings from "./settings.json";
 import shell from "./shell.json";
 import vault from "./vault.json";
