@@ -1,0 +1,112 @@
+import { makeJpeg } from "@photo-vault/test-kit";
+
+import { accountOf, confirmPin, enterPin, expect, findPlaintext, importFromGallery, lockFaceDown, openSecurity, startDemo, test, unlock } from "./harness/index.ts";
+
+const photo = { name: "Geheimes Foto.jpg", bytes: makeJpeg({ seed: 7, size: 200_000 }) };
+
+function trackObjectUrls() {
+  const { createObjectURL, revokeObjectURL } = URL;
+  const live = (window.liveUrls = new Set());
+  URL.createObjectURL = (blob) => {
+    const url = createObjectURL(blob);
+    live.add(url);
+    return url;
+  };
+  URL.revokeObjectURL = (url) => {
+    live.delete(url);
+    revokeObjectURL(url);
+  };
+}
+
+async function importPhoto(device) {
+  await importFromGallery(device, [photo]);
+  await device.id("keep-originals").click();
+  await device.id("import-done").click();
+}
+
+test("face down locks from a sheet over the viewer, and leaves nothing behind", async ({ newDevice }) => {
+  const device = await newDevice({ prepare: (page) => page.addInitScript(trackObjectUrls) });
+  const { page } = device;
+  await startDemo(device);
+  await importPhoto(device);
+  await device.id("album-tile").click();
+  await device.id("item-tile").click();
+  await expect(device.id("viewer-original")).toBeVisible();
+  await device.id("viewer-details").click();
+  await expect(device.id("details")).toContainText(photo.name);
+  expect(await page.evaluate(() => window.liveUrls.size)).toBeGreaterThan(0);
+
+  for (const pose of [{ y: 1 }, { x: 1 }]) {
+    await device.setMotion(pose);
+    await page.waitForTimeout(1200);
+  }
+  await expect(device.id("details")).toBeVisible();
+  await lockFaceDown(device);
+
+  await expect(device.text("Locked when the phone faced down.")).toBeVisible();
+  await expect(page.locator("img, video, audio, canvas")).toHaveCount(0);
+  expect(await page.evaluate(() => [...window.liveUrls])).toEqual([]);
+  const tree = await device.devTools.send("Accessibility.getFullAXTree");
+  const onPage = { place: "the page", bytes: Buffer.from((await page.content()) + JSON.stringify(tree)) };
+  expect(findPlaintext([onPage], [photo, "Imported"])).toEqual([]);
+  expect(findPlaintext(await device.stored(), [photo])).toEqual([]);
+
+  await page.keyboard.press("Escape");
+  await expect(device.id("lock-screen")).toBeVisible();
+  await page.goto("/Album?albumId=imported");
+  await expect(device.id("lock-screen")).toBeVisible();
+  await page.goBack();
+  await expect(device.id("lock-screen")).toBeVisible();
+  await page.keyboard.type("25801");
+  await page.keyboard.press("Backspace");
+  await page.keyboard.press("Enter");
+  await expect(device.id("album-tile")).toHaveCount(1);
+});
+
+test("a disguise opens first, calculates, and gives way to a long press on its title", async ({ device }) => {
+  await startDemo(device);
+  await openSecurity(device);
+  await expect(device.id("pose")).toHaveText("Face up");
+  await device.id("setting-disguise").click();
+  await device.id("disguise-option-calculator").click();
+  await device.id("confirm").click();
+  await expect(device.page).toHaveTitle("Calculator");
+  await device.page.reload();
+
+  for (const key of "12×3=") await device.button(key).click();
+  await expect(device.id("calculator-display")).toHaveText("36");
+  await expect(device.page.locator("body")).not.toContainText(/vault|PIN/iu);
+  await device.id("disguise-title").click();
+  await expect(device.id("lock-screen")).toBeHidden();
+  await device.id("disguise-title").hover();
+  await device.page.mouse.down();
+  await expect(device.id("lock-screen")).toBeVisible();
+  await device.page.mouse.up();
+  await unlock(device);
+
+  await device.id("tab-settings").click();
+  await device.id("setting-self-check").click();
+  await device.id("run-self-check").click();
+  await expect(device.text("Passed")).toHaveCount(6);
+});
+
+test("a demo becomes an account with its items, and the password then resets the PIN", async ({ device }) => {
+  await startDemo(device);
+  await importPhoto(device);
+  await device.id("tab-settings").click();
+  await device.id("demo-sign-up").click();
+  await confirmPin(device);
+  const { email, password, username } = accountOf("ada");
+  for (const [id, value] of Object.entries({ email, password, username })) await device.id(id).fill(value);
+  await expect(device.id("demo-items-move")).toBeChecked();
+  await device.id("submit").click();
+  await expect(device.id("album-tile")).toHaveAccessibleName("Imported, 1 item, Synced");
+
+  await device.page.reload();
+  await device.id("forgot-pin").click();
+  for (const [id, value] of Object.entries({ email, password })) await device.id(id).fill(value);
+  await device.id("submit").click();
+  await enterPin(device, "86420");
+  await enterPin(device, "86420");
+  await expect(device.id("album-tile")).toHaveCount(1);
+});
