@@ -1,8 +1,20 @@
 import { makeJpeg } from "@photo-vault/test-kit";
 
-import { decoyPin, expect, importFromGallery, lockFaceDown, openSecurity, setDecoyPin, signUp, test, unlock } from "./harness/index.ts";
+import {
+  decoyPin,
+  expect,
+  importFromGallery,
+  lockFaceDown,
+  openSecurity,
+  setDecoyPin,
+  signUp,
+  test,
+  unlock,
+} from "./harness/index.ts";
 
-test("the decoy PIN opens a separate vault with no chats and no setting but the theme", async ({ device }) => {
+test("the decoy PIN opens a separate vault with no chats and no setting but the theme", async ({
+  device,
+}) => {
   await signUp(device);
   await importFromGallery(device, [{ name: "real.jpg", bytes: makeJpeg() }]);
   await device.id("keep-originals").click();
@@ -17,7 +29,9 @@ test("the decoy PIN opens a separate vault with no chats and no setting but the 
   await expect(device.text("No albums yet")).toBeVisible();
   await expect(device.id("tab-chats")).toHaveCount(0);
   expect(realText).toMatch(/1 item/u);
-  await expect(device.page.locator("body")).not.toContainText(/1 item|decoy|cloud|back.?up|account|\bada\b/iu);
+  await expect(device.page.locator("body")).not.toContainText(
+    /1 item|decoy|cloud|back.?up|account|\bada\b/iu,
+  );
   await device.id("tab-settings").click();
   await expect(device.id("settings-screen").locator("[tabindex='0']")).toHaveText([/Theme/u]);
 

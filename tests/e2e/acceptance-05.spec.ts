@@ -1,4 +1,12 @@
-import { enterPin, expect, lockFaceDown, openSecurity, startDemo, test, unlock } from "./harness/index.ts";
+import {
+  enterPin,
+  expect,
+  lockFaceDown,
+  openSecurity,
+  startDemo,
+  test,
+  unlock,
+} from "./harness/index.ts";
 
 test("three wrong PINs put a photo in the Intruder Log", async ({ device }) => {
   await startDemo(device);

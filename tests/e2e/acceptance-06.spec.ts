@@ -1,4 +1,12 @@
-import { expect, openSecurity, setDecoyPin, shakeUntil, startDemo, test, unlock } from "./harness/index.ts";
+import {
+  expect,
+  openSecurity,
+  setDecoyPin,
+  shakeUntil,
+  startDemo,
+  test,
+  unlock,
+} from "./harness/index.ts";
 
 test("a strong shake locks, or opens the decoy", async ({ device }) => {
   await startDemo(device);

@@ -1,6 +1,18 @@
 import { makeJpeg } from "@photo-vault/test-kit";
 
-import { accountOf, confirmPin, enterPin, expect, findPlaintext, importFromGallery, lockFaceDown, openSecurity, startDemo, test, unlock } from "./harness/index.ts";
+import {
+  accountOf,
+  confirmPin,
+  enterPin,
+  expect,
+  findPlaintext,
+  importFromGallery,
+  lockFaceDown,
+  openSecurity,
+  startDemo,
+  test,
+  unlock,
+} from "./harness/index.ts";
 
 const photo = { name: "Geheimes Foto.jpg", bytes: makeJpeg({ seed: 7, size: 200_000 }) };
 
@@ -24,7 +36,9 @@ async function importPhoto(device) {
   await device.id("import-done").click();
 }
 
-test("face down locks from a sheet over the viewer, and leaves nothing behind", async ({ newDevice }) => {
+test("face down locks from a sheet over the viewer, and leaves nothing behind", async ({
+  newDevice,
+}) => {
   const device = await newDevice({ prepare: (page) => page.addInitScript(trackObjectUrls) });
   const { page } = device;
   await startDemo(device);
@@ -47,13 +61,16 @@ test("face down locks from a sheet over the viewer, and leaves nothing behind", 
   await expect(page.locator("img, video, audio, canvas")).toHaveCount(0);
   expect(await page.evaluate(() => [...window.liveUrls])).toEqual([]);
   const tree = await device.devTools.send("Accessibility.getFullAXTree");
-  const onPage = { place: "the page", bytes: Buffer.from((await page.content()) + JSON.stringify(tree)) };
+  const onPage = {
+    place: "the page",
+    bytes: Buffer.from((await page.content()) + JSON.stringify(tree)),
+  };
   expect(findPlaintext([onPage], [photo, "Imported"])).toEqual([]);
   expect(findPlaintext(await device.stored(), [photo])).toEqual([]);
 
   await page.keyboard.press("Escape");
   await expect(device.id("lock-screen")).toBeVisible();
-  await page.goto("/Album?albumId=imported");
+  await page.goto("/?screen=Album#imported");
   await expect(device.id("lock-screen")).toBeVisible();
   await page.goBack();
   await expect(device.id("lock-screen")).toBeVisible();
@@ -63,7 +80,9 @@ test("face down locks from a sheet over the viewer, and leaves nothing behind", 
   await expect(device.id("album-tile")).toHaveCount(1);
 });
 
-test("a disguise opens first, calculates, and gives way to a long press on its title", async ({ device }) => {
+test("a disguise opens first, calculates, and gives way to a long press on its title", async ({
+  device,
+}) => {
   await startDemo(device);
   await openSecurity(device);
   await expect(device.id("pose")).toHaveText("Face up");
@@ -90,14 +109,17 @@ test("a disguise opens first, calculates, and gives way to a long press on its t
   await expect(device.text("Passed")).toHaveCount(6);
 });
 
-test("a demo becomes an account with its items, and the password then resets the PIN", async ({ device }) => {
+test("a demo becomes an account with its items, and the password then resets the PIN", async ({
+  device,
+}) => {
   await startDemo(device);
   await importPhoto(device);
   await device.id("tab-settings").click();
   await device.id("demo-sign-up").click();
   await confirmPin(device);
   const { email, password, username } = accountOf("ada");
-  for (const [id, value] of Object.entries({ email, password, username })) await device.id(id).fill(value);
+  for (const [id, value] of Object.entries({ email, password, username }))
+    await device.id(id).fill(value);
   await expect(device.id("demo-items-move")).toBeChecked();
   await device.id("submit").click();
   await expect(device.id("album-tile")).toHaveAccessibleName("Imported, 1 item, Synced");

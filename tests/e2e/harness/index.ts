@@ -5,6 +5,7 @@ import { Rig } from "./rig.ts";
 import type { Server } from "./server.ts";
 
 export { expect };
+export * from "./defences.ts";
 export * from "./plaintext.ts";
 export * from "./steps.ts";
 

@@ -1,5 +1,7 @@
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { useEffect, useState } from "react";
+import { View } from "react-native";
+import type { ViewStyle } from "react-native";
 import { useStore } from "zustand";
 
 import { AppError } from "@photo-vault/core";
@@ -20,7 +22,7 @@ export function useMotionAccess(): MotionAccess | undefined {
 }
 
 /** Safari gives no samples until it has been asked from a tap, so a lock that is on would not work. */
-export function MotionBanner() {
+export function MotionBanner({ style }: { style?: ViewStyle }) {
   const { t } = useTranslation("security");
   const { motion, ports } = getEngine();
   const wanted = useStore(motion, ({ pose }) => pose !== "off");
@@ -31,11 +33,13 @@ export function MotionBanner() {
   }
 
   return (
-    <Banner
-      tone="warning"
-      icon={Smartphone}
-      text={t("needsPermission")}
-      action={{ label: t("allow"), testID: "allow-motion", onPress: allow }}
-    />
+    <View style={style}>
+      <Banner
+        tone="warning"
+        icon={Smartphone}
+        text={t("needsPermission")}
+        action={{ label: t("allow"), testID: "allow-motion", onPress: allow }}
+      />
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { AppError } from "@photo-vault/core";
 import { createEngine } from "@photo-vault/vault";
 import type { Engine, EngineState, OpenVault, Session } from "@photo-vault/vault";
 
+import { mediaUrls } from "../device/media-url";
 import { openPorts } from "../device/ports";
 
 let starting: Promise<Engine> | undefined;
@@ -14,6 +15,9 @@ async function launch(): Promise<Engine> {
   const serverUrl =
     ports.device.platform === "web" ? location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? "");
   engine = await createEngine(ports, { serverUrl, development: __DEV__ });
+  engine.state.subscribe(({ lock }, before) => {
+    if (lock !== before.lock) mediaUrls.releaseAll();
+  });
   return engine;
 }
 

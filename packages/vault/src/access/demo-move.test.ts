@@ -11,7 +11,8 @@ async function usedDemo(server) {
   return { device, id, parts: await device.read(id) };
 }
 
-const leave = ({ engine }, items, by = signUp) => engine.leaveDemo(() => by(engine.link, accountOf("ada")), items);
+const leave = ({ engine }, items, by = signUp) =>
+  engine.leaveDemo(() => by(engine.link, accountOf("ada")), items);
 
 test("moved items reach another device, and the PINs stay", async () => {
   await using server = await startServer();

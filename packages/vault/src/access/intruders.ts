@@ -10,10 +10,19 @@ const PURPOSE = "intruder";
 /** Its time is `addedAt`. It has no file where the camera gave no picture. */
 export type IntruderShot = InboxEntry;
 
+const listeners = new Set<() => void>();
+
+/** Returns a function that stops listening. */
+export function onIntruderRecorded(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 /** Needs no key, and only the slot's own vault can read it. It never becomes an item, so never syncs. */
 export async function recordIntruder(slot: Slot, photo: IncomingFile | null): Promise<void> {
   try {
     await slot.inbox.put(PURPOSE, photo ? [photo] : [], null);
+    for (const listener of listeners) listener();
   } finally {
     await photo?.release?.();
   }

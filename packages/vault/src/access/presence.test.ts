@@ -48,15 +48,18 @@ test("a dialog holds for a minute at most", async () => {
   expect(stateOf(device).phase).toBe("locked");
 });
 
-test.each([61_000, -61_000])("with timers asleep, %i ms on the clock lock before the cover lifts", async (ms) => {
-  const { device, answer } = await behindDialog();
-  device.phone.clock.setNow(device.phone.clock.now() + ms);
-  await answer();
-  const seen = [];
-  device.engine.state.subscribe(({ phase, covered }) => covered || seen.push(phase));
-  device.engine.setPresence("active");
-  expect(seen).toEqual(["locked"]);
-});
+test.each([61_000, -61_000])(
+  "with timers asleep, %i ms on the clock lock before the cover lifts",
+  async (ms) => {
+    const { device, answer } = await behindDialog();
+    device.phone.clock.setNow(device.phone.clock.now() + ms);
+    await answer();
+    const seen = [];
+    device.engine.state.subscribe(({ phase, covered }) => covered || seen.push(phase));
+    device.engine.setPresence("active");
+    expect(seen).toEqual(["locked"]);
+  },
+);
 
 test("a dialog that ends without the app coming back locks", async () => {
   const { device, answer } = await behindDialog();

@@ -4,7 +4,15 @@ import { sourceOf } from "@photo-vault/core";
 import { accountOf, Device, makeJpeg, startServer, TEST_PIN } from "@photo-vault/test-kit";
 
 import { intruderPhoto, listIntruders, recordIntruder } from "./intruders.ts";
-import { DECOY_PIN, demoWithDecoy, fail, outcome, relock, stateOf, WRONG_PIN } from "./testing/doors.ts";
+import {
+  DECOY_PIN,
+  demoWithDecoy,
+  fail,
+  outcome,
+  relock,
+  stateOf,
+  WRONG_PIN,
+} from "./testing/doors.ts";
 
 async function lockedDemo() {
   const device = await demoWithDecoy();
@@ -25,13 +33,16 @@ describe("the PIN", () => {
     expect(await device.read(id)).toEqual(parts);
   });
 
-  test.each(["123", "123456789", "12a4", "", "１２３４", "1234\n"])("%j cannot be one", async (pin) => {
-    const device = await Device.launch();
-    device.engine.startDemo();
-    expect(await outcome(device.engine.setPin(pin))).toBe("badPin");
-    await device.engine.setPin("00000000");
-    expect(stateOf(device).phase).toBe("open");
-  });
+  test.each(["123", "123456789", "12a4", "", "１２３４", "1234\n"])(
+    "%j cannot be one",
+    async (pin) => {
+      const device = await Device.launch();
+      device.engine.startDemo();
+      expect(await outcome(device.engine.setPin(pin))).toBe("badPin");
+      await device.engine.setPin("00000000");
+      expect(stateOf(device).phase).toBe("open");
+    },
+  );
 
   test("a change replaces it, and neither PIN may become the other", async () => {
     const device = await demoWithDecoy();
@@ -137,7 +148,9 @@ describe("wrong PINs", () => {
 
   test("tries made at the same time are each counted", async () => {
     const device = await lockedDemo();
-    const codes = await Promise.all(Array.from({ length: 8 }, () => outcome(device.unlock(WRONG_PIN))));
+    const codes = await Promise.all(
+      Array.from({ length: 8 }, () => outcome(device.unlock(WRONG_PIN))),
+    );
     expect(codes).toEqual([...Array(5).fill("wrongPin"), ...Array(3).fill("mustWait")]);
   });
 
@@ -165,7 +178,10 @@ describe("wrong PINs", () => {
     expect(asked).toBe(1);
 
     const jpeg = makeJpeg({ seed: 3, size: 4000 });
-    await recordIntruder(await device.engine.mainSlot(), { name: "a.jpg", open: async () => sourceOf(jpeg) });
+    await recordIntruder(await device.engine.mainSlot(), {
+      name: "a.jpg",
+      open: async () => sourceOf(jpeg),
+    });
     expect(device.phone.holds(jpeg.subarray(2000, 2032))).toBe(false);
     expect(await listIntruders(await device.unlock(DECOY_PIN))).toEqual([]);
     await device.relaunch();

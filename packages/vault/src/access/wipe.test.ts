@@ -18,9 +18,18 @@ async function fill(device) {
   return device;
 }
 
+async function expectWhole(device) {
+  await device.unlock();
+  expect(await device.rows()).toHaveLength(1);
+}
+
 function expectClean(device) {
   const { disk, keychain, settings } = device.phone;
-  expect(stateOf(device)).toMatchObject({ phase: "welcome", owner: null, security: { iconVariant: "default" } });
+  expect(stateOf(device)).toMatchObject({
+    phase: "welcome",
+    owner: null,
+    security: { iconVariant: "default" },
+  });
   expect(disk.paths()).toEqual([]);
   expect([...disk.sqlite.keys()]).toEqual(["device"]);
   expect(device.phone.holds("holdings")).toBe(false);
@@ -35,7 +44,9 @@ test("a device that was signed out from another wipes both vaults at its next la
   await second.cloud.sync();
   second.phone.process.kill();
   const { devices } = await first.engine.link.call(deviceRoutes.list, {});
-  await first.engine.link.call(deviceRoutes.revoke, { id: devices.find((each) => !each.current).id });
+  await first.engine.link.call(deviceRoutes.revoke, {
+    id: devices.find((each) => !each.current).id,
+  });
 
   await second.relaunch();
   await vi.waitFor(() => expectClean(second), 30_000);
@@ -57,7 +68,10 @@ test("any other 401 keeps everything, and signing in again sends what waited", a
 
   expect(await outcome(device.engine.signInAgain(accountOf("eve")))).toBe("wrongAccount");
   await device.engine.signInAgain(accountOf("ada"));
-  await vi.waitFor(async () => expect(await device.rows()).toMatchObject([{ syncState: "synced" }]), 30_000);
+  await vi.waitFor(
+    async () => expect(await device.rows()).toMatchObject([{ syncState: "synced" }]),
+    30_000,
+  );
 });
 
 test("a wipe killed at any step has either not begun, or ends at the next launch", async () => {
@@ -66,10 +80,8 @@ test("a wipe killed at any step has either not begun, or ends at the next launch
     device.phone.process.killAt(step);
     finished = await device.phone.process.survives(device.engine.wipe());
     await device.relaunch();
-    if (stateOf(device).phase === "locked") {
-      await device.unlock();
-      expect(await device.rows()).toHaveLength(1);
-    } else expectClean(device);
+    if (stateOf(device).phase === "locked") await expectWhole(device);
+    else expectClean(device);
   }
 });
 

@@ -44,7 +44,10 @@ describe("face down", () => {
   });
 
   test("short flips do not add up", () => {
-    const flips = Array.from({ length: 10 }, () => [[down, 990], [up, 30]]).flat();
+    const flips = Array.from({ length: 10 }, () => [
+      [down, 990],
+      [up, 30],
+    ]).flat();
     expect(firstFiring(new Dwell(), held(50, ...flips))).toBeUndefined();
   });
 
@@ -65,7 +68,10 @@ describe("face down", () => {
 
   const streams = (readings) =>
     fc
-      .array(fc.tuple(readings, fc.oneof(fc.constant(0), fc.nat(40), fc.nat(450))), { maxLength: 120, size: "max" })
+      .array(fc.tuple(readings, fc.oneof(fc.constant(0), fc.nat(40), fc.nat(450))), {
+        maxLength: 120,
+        size: "max",
+      })
       .map((steps) => {
         let at = 0;
         return steps.map(([reading, gap]) => ({ x: 0, y: 0, z: reading, at: (at += gap) }));
@@ -104,14 +110,70 @@ describe("shake", () => {
   const peak = { x: 3 };
 
   test.each([
-    ["two peaks 0.2 s apart", [[peak, 40], [up, 160], [{ x: -3 }, 40]], 200],
-    ["two peaks 0.5 s apart", [[peak, 40], [up, 460], [peak, 40]], 500],
-    ["two peaks 0.52 s apart", [[peak, 40], [up, 480], [peak, 40]], undefined],
+    [
+      "two peaks 0.2 s apart",
+      [
+        [peak, 40],
+        [up, 160],
+        [{ x: -3 }, 40],
+      ],
+      200,
+    ],
+    [
+      "two peaks 0.5 s apart",
+      [
+        [peak, 40],
+        [up, 460],
+        [peak, 40],
+      ],
+      500,
+    ],
+    [
+      "two peaks 0.52 s apart",
+      [
+        [peak, 40],
+        [up, 480],
+        [peak, 40],
+      ],
+      undefined,
+    ],
     ["one long peak", [[peak, 400]], undefined],
-    ["one peak that wavers at the threshold", [[{ x: 2.6 }, 40], [{ x: 2.4 }, 40], [{ x: 2.6 }, 40]], undefined],
-    ["one peak with a NaN in it", [[peak, 40], [{ x: NaN }, 40], [peak, 40]], undefined],
-    ["two peaks of exactly 2.5 g", [[{ x: 2.5 }, 40], [up, 100], [{ x: 2.5 }, 40]], undefined],
-    ["two peaks spread over three axes", [[{ x: 1.5, y: 1.5, z: 1.5 }, 40], [up, 60], [{ x: -1.5, y: 1.5, z: -1.5 }, 40]], 100],
+    [
+      "one peak that wavers at the threshold",
+      [
+        [{ x: 2.6 }, 40],
+        [{ x: 2.4 }, 40],
+        [{ x: 2.6 }, 40],
+      ],
+      undefined,
+    ],
+    [
+      "one peak with a NaN in it",
+      [
+        [peak, 40],
+        [{ x: NaN }, 40],
+        [peak, 40],
+      ],
+      undefined,
+    ],
+    [
+      "two peaks of exactly 2.5 g",
+      [
+        [{ x: 2.5 }, 40],
+        [up, 100],
+        [{ x: 2.5 }, 40],
+      ],
+      undefined,
+    ],
+    [
+      "two peaks spread over three axes",
+      [
+        [{ x: 1.5, y: 1.5, z: 1.5 }, 40],
+        [up, 60],
+        [{ x: -1.5, y: 1.5, z: -1.5 }, 40],
+      ],
+      100,
+    ],
   ])("%s", (_, poses, expected) => {
     expect(firstFiring(new Shake(), held(50, ...poses))).toBe(expected);
   });
@@ -119,7 +181,12 @@ describe("shake", () => {
 
 describe.skipIf(sampleMotion.missing)("recordings of real phones", () => {
   const table = (file, separator) =>
-    sampleMotion.text(file).trim().split(/\r?\n/u).slice(1).map((line) => line.split(separator));
+    sampleMotion
+      .text(file)
+      .trim()
+      .split(/\r?\n/u)
+      .slice(1)
+      .map((line) => line.split(separator));
   const sources = sampleMotion.missing ? [] : table("SOURCES.tsv", "\t");
   const inSeconds = (ms) => (ms === undefined ? "never" : (ms / 1000).toFixed(3));
 
@@ -127,7 +194,12 @@ describe.skipIf(sampleMotion.missing)("recordings of real phones", () => {
     "%s: face down %s, shake %s",
     (file, faceDown, shake) => {
       const sign = file.startsWith("ios") ? -1 : 1;
-      const samples = table(file, ",").map(([t, x, y, z]) => ({ x: sign * x, y: sign * y, z: sign * z, at: t * 1000 }));
+      const samples = table(file, ",").map(([t, x, y, z]) => ({
+        x: sign * x,
+        y: sign * y,
+        z: sign * z,
+        at: t * 1000,
+      }));
       expect(inSeconds(firstFiring(new Dwell(), samples))).toBe(faceDown);
       expect(inSeconds(firstFiring(new Shake(), samples))).toBe(shake);
     },

@@ -16,7 +16,11 @@ describe("face down", () => {
       device.phone.motion.hold({ z: -1 }, 1000);
       expect(stateOf(device).phase).toBe("open");
       device.phone.motion.hold({ z: -1 }, 20);
-      expect(stateOf(device)).toMatchObject({ phase: "locked", vault: null, lock: { faceDown: true } });
+      expect(stateOf(device)).toMatchObject({
+        phase: "locked",
+        vault: null,
+        lock: { faceDown: true },
+      });
       expect(signal.aborted).toBe(true);
       expect(() => key.reveal()).toThrow("locked");
       expect(() => localKey.reveal()).toThrow("locked");
@@ -44,7 +48,11 @@ describe("face down", () => {
     const [id] = await device.importPhotos(1);
     for (const nth of [1, 2]) {
       await relock(device);
-      const stop = device.phone.process.at(nth, () => device.phone.motion.placeFaceDown(), /crypto.decrypt/u);
+      const stop = device.phone.process.at(
+        nth,
+        () => device.phone.motion.placeFaceDown(),
+        /crypto.decrypt/u,
+      );
       expect(await outcome(device.read(id))).toMatch(/locked|cancelled/u);
       stop();
     }

@@ -76,7 +76,11 @@ test("a face-down lock does not ask for biometrics by itself, and a refused prom
   expect(phone.keychain.prompts).toBe(prompts);
 
   phone.keychain.biometricsPass = false;
-  const stop = phone.process.at(1, () => listeners.forEach((listener) => listener("inactive")), /biometric.get/);
+  const stop = phone.process.at(
+    1,
+    () => listeners.forEach((listener) => listener("inactive")),
+    /biometric.get/,
+  );
   await tap("biometrics");
   await soon(() => expect(phone.keychain.prompts).toBe(prompts + 1));
   stop();
@@ -119,10 +123,17 @@ test("a third wrong PIN is logged even where the camera is refused", async () =>
     await getEngine().setSecurity({ intruderPhoto: true });
     getEngine().lock();
   });
-  for (let count = 0; count < 3; count++) await act(() => getEngine().unlock("0000").catch(() => {}));
+  for (let count = 0; count < 3; count++)
+    await act(() =>
+      getEngine()
+        .unlock("0000")
+        .catch(() => {}),
+    );
   await enterPin();
   await tap("tab-settings");
   await tap("setting-security");
   await tap("intruder-log");
-  expect(await screen.findByTestId("intruder-entry")).toHaveTextContent(/The camera gave no picture/);
+  expect(await screen.findByTestId("intruder-entry")).toHaveTextContent(
+    /The camera gave no picture/,
+  );
 });

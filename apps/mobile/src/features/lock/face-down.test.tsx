@@ -33,7 +33,9 @@ test("face up never locks, and face down does after a second, from under a sheet
   await rest("faceDown", 60);
 
   expect(isLocked()).toBe(true);
-  expect(screen.queryAllByTestId(/^(shake|setting|tab)-/, { includeHiddenElements: true })).toEqual([]);
+  expect(screen.queryAllByTestId(/^(shake|setting|tab)-/, { includeHiddenElements: true })).toEqual(
+    [],
+  );
   expect(sensors.Accelerometer.listeners.size).toBe(0);
   await enterPin();
   await screen.findByTestId("vault-screen");

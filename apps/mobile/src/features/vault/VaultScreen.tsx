@@ -10,6 +10,8 @@ import { Button, Empty, errorText, LinkRow, Rows, Screen, useTranslation } from 
 import { useVault } from "../../session/engine";
 import { ImportBanner } from "../../session/ImportBanner";
 import { applicable, isShown, SyncBanner, useAlbums, useLibrary } from "../../session/library";
+import { MotionBanner } from "../../session/MotionBanner";
+import { SignInBanner } from "../../session/SignInBanner";
 import { AlbumGrid } from "./AlbumGrid";
 import type { Filter } from "./filters";
 import { AddButton, StealthButton } from "./HeaderButtons";
@@ -78,6 +80,8 @@ export function VaultScreen() {
     <View style={styles.readable}>
       {error ? <Empty title={errorText(error)} /> : null}
       <ImportBanner />
+      <SignInBanner style={styles.banner} />
+      <MotionBanner style={styles.banner} />
       {albums && <SyncBanners albumIds={albums.map(({ id }) => id)} />}
       {isEmpty && (
         <Empty hero title={t("noAlbums")} body={t("noAlbumsHelp")} action={startImport} />

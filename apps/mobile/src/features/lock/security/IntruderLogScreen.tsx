@@ -1,11 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { Image } from "expo-image";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { radius, size, space } from "@photo-vault/design";
-import { intruderPhoto, listIntruders } from "@photo-vault/vault";
+import { intruderPhoto, listIntruders, onIntruderRecorded } from "@photo-vault/vault";
 import type { IntruderShot } from "@photo-vault/vault";
 
 import { mediaUrls } from "../../../device/media-url";
@@ -16,6 +15,7 @@ import {
   formatDate,
   IconButton,
   makeStyles,
+  Picture,
   Screen,
   showError,
   Spinner,
@@ -43,16 +43,8 @@ function Photo({ shot }: { shot: IntruderShot }) {
     };
   }, [vault, shot]);
   return (
-    <View style={styles.photo}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          alt={t("intruders.photo")}
-          cachePolicy="none"
-          contentFit="contain"
-          style={styles.fill}
-        />
-      )}
+    <View role="img" aria-label={t("intruders.photo")} style={styles.photo}>
+      {uri && <Picture uri={uri} fit="contain" />}
     </View>
   );
 }
@@ -91,7 +83,12 @@ export function IntruderLogScreen() {
   const vault = useVault();
   const on = useEngine((state) => state.security.intruderPhoto);
   const [shots, setShots] = useState<IntruderShot[]>();
-  useEffect(() => void listIntruders(vault).then(setShots, showError), [vault]);
+  useEffect(() => {
+    const load = () => void listIntruders(vault).then(setShots, showError);
+    load();
+    // A photo can still be on its way when the right PIN follows at once.
+    return onIntruderRecorded(load);
+  }, [vault]);
 
   async function remove(shot: IntruderShot) {
     const question = { title: t("intruders.deleteTitle"), body: t("intruders.deleteBody") };
