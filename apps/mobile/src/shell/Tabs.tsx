@@ -4,10 +4,11 @@ import FileText from "lucide-react-native/icons/file-text";
 import Images from "lucide-react-native/icons/images";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Settings from "lucide-react-native/icons/settings";
-import { Platform } from "react-native";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
 import type { ViewStyle } from "react-native";
 
-import { TabBar, useTranslation } from "../kit";
+import { TabBar, useFocused, useTranslation } from "../kit";
 import type { TabRoutes } from "../navigation/routes";
 import { useSession } from "../session/engine";
 import { tabScreens } from "./screens";
@@ -18,6 +19,10 @@ const icons = { Vault: Images, Documents: FileText, Chats: MessageCircle, Settin
 // A browser keeps other tabs under the one in front, where the keyboard would still reach them.
 const behind = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+function Scene({ children }: { children: ReactNode }) {
+  return <View style={[{ flex: 1 }, !useFocused() && behind]}>{children}</View>;
+}
 
 function InsetTabBar({ state, navigation, descriptors }: BottomTabBarProps) {
   const { t } = useTranslation("shell");
@@ -38,10 +43,8 @@ export function Tabs() {
   const names = (Object.keys(icons) as TabName[]).filter((name) => hasChats || name !== "Chats");
   return (
     <Tab.Navigator
-      screenOptions={({ navigation }) => ({
-        headerShown: false,
-        sceneStyle: navigation.isFocused() ? null : behind,
-      })}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={(props) => <InsetTabBar {...props} />}
     >
       {names.map((name) => {
