@@ -39,3 +39,4 @@ export type { DemoItems } from "./access/demo-move.ts";
 export * from "./access/intruders.ts";
 export { iconVariants, shakeActions, type IconVariant } from "./access/preferences.ts";
 export * from "./self-check.ts";
+export * from "./documents/folders.ts";

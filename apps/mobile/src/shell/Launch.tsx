@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { Defences } from "../features/lock/Defences";
 import { startEngine } from "../session/engine";
+import { services } from "../session/services";
 import { Gate } from "./Gate";
 import { Failure, Recovery } from "./Recovery";
 
@@ -11,7 +12,7 @@ export function Launch() {
 
   useEffect(() => {
     if (stage !== "starting") return;
-    startEngine().then(
+    startEngine().then(services).then(
       () => setStage("started"),
       (error: unknown) => setStage({ error }),
     );

@@ -9,6 +9,7 @@ import { Platform, View } from "react-native";
 import type { ViewStyle } from "react-native";
 
 import { TabBar, useFocused, useTranslation } from "../kit";
+import { useShareInPrompt } from "../features/share-in/use-share-in-prompt";
 import type { TabRoutes } from "../navigation/routes";
 import { useSession } from "../session/engine";
 import { tabScreens } from "./screens";
@@ -39,6 +40,7 @@ function InsetTabBar({ state, navigation, descriptors }: BottomTabBarProps) {
 }
 
 export function Tabs() {
+  useShareInPrompt();
   const hasChats = useSession().kind === "account";
   const names = (Object.keys(icons) as TabName[]).filter((name) => hasChats || name !== "Chats");
   return (

@@ -1,6 +1,10 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
+import { DocumentScreen } from "../features/documents/DocumentScreen";
+import { DocumentsScreen } from "../features/documents/DocumentsScreen";
+import { FolderScreen } from "../features/documents/FolderScreen";
+import { ShareInScreen } from "../features/share-in/ShareInScreen";
 import { ImportProgressScreen } from "../features/import/ImportProgressScreen";
 import { ImportScreen } from "../features/import/ImportScreen";
 import { OriginalsScreen } from "../features/import/OriginalsScreen";
@@ -29,6 +33,9 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
   Album: { load: () => AlbumScreen },
   // The back swipe would take the viewer's own swipes.
   Viewer: { load: () => ViewerScreen, options: { animation: "fade", gestureEnabled: false } },
+  Folder: { load: () => FolderScreen },
+  Document: { load: () => DocumentScreen },
+  ShareIn: { load: () => ShareInScreen },
   Import: { load: () => ImportScreen },
   ImportProgress: { load: () => ImportProgressScreen },
   Originals: { load: () => OriginalsScreen },
@@ -43,5 +50,6 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
 
 export const tabScreens: { [Name in keyof TabRoutes]?: () => ComponentType } = {
   Vault: () => VaultScreen,
+  Documents: () => DocumentsScreen,
   Settings: () => SettingsScreen,
 };

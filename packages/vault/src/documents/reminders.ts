@@ -1,4 +1,5 @@
 import pLimit from "p-limit";
+import { createStore } from "zustand/vanilla";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { EngineState } from "../access/state.ts";
@@ -54,6 +55,8 @@ function plan(reminders: readonly Reminder[], now: number, silent: boolean) {
 
 /** Keeps the system's alarms in step with the real vault's expiry dates. None rings in the decoy. */
 export class Reminders {
+  /** As last seen while there was anything to remind of. */
+  readonly status = createStore<{ access: AlarmAccess }>(() => ({ access: "granted" }));
   readonly #ports: Ports;
   readonly #state: StoreApi<EngineState>;
   readonly #alarms: Alarms;
@@ -94,7 +97,8 @@ export class Reminders {
     const inDecoy = vault?.kind === "decoy";
     const known = phase === "welcome" ? [] : (JSON.parse(stored) as Reminder[]);
     const reminders = vault && !inDecoy ? await remindersIn(vault, known) : known;
-    const silent = inDecoy || reminders.length === 0 || (await this.#alarms.access()) !== "granted";
+    if (reminders.length > 0) this.status.setState({ access: await this.#alarms.access() });
+    const silent = inDecoy || this.status.getState().access !== "granted";
     const { planned, times } = plan(reminders, clock.now(), silent);
 
     if (times.join() !== this.#scheduled) {

@@ -32,10 +32,12 @@ type Progress = Omit<SharedFiles, "entries">;
 
 /** Files from other apps. They are sealed at once, locked or not, and wait for a vault to open. */
 export class ShareIn {
-  readonly changes = createStore(() => ({ revision: 0 }));
+  readonly changes = createStore(() => ({ revision: 0, deliveries: 0 }));
   readonly #host: Host;
   /** By slot, so that the decoy learns nothing of what came for the real vault. */
   readonly #progress = new WeakMap<Slot, Progress>();
+  /** By unlock, so that what an import or a chat did not finish with is offered again. */
+  readonly #handedOver = new WeakMap<Library, string[]>();
   readonly #limit = pLimit(2);
 
   constructor(host: Host) {
@@ -49,6 +51,7 @@ export class ShareIn {
     const slot = await this.#slot();
     const progress = this.#progressOf(slot);
     progress.arriving += files.length;
+    this.changes.setState(({ deliveries }) => ({ deliveries: deliveries + 1 }));
     this.#changed();
     const groups = await pairUp(files, async (file) => ({
       folder: "",
@@ -65,12 +68,21 @@ export class ShareIn {
     });
   }
 
-  async list({ slot, localKey }: Library): Promise<SharedFiles> {
+  async list(library: Library): Promise<SharedFiles> {
+    const { slot, localKey } = library;
     const { arriving, refused } = this.#progressOf(slot);
-    const ids = await slot.inbox.ids(PURPOSE);
+    const taken = new Set(this.#handedOver.get(library));
+    const ids = (await slot.inbox.ids(PURPOSE)).filter((id) => !taken.has(id));
     const opened = await Promise.allSettled(ids.map((id) => slot.inbox.open(localKey, id)));
     const entries = opened.flatMap((each) => (each.status === "fulfilled" ? [each.value] : []));
     return { entries, arriving, refused: [...refused] };
+  }
+
+  /** Stops listing entries that an import or a chat is taking over, and what was refused. */
+  handOver(library: Library, entries: readonly InboxEntry[]): void {
+    const earlier = this.#handedOver.get(library) ?? [];
+    this.#handedOver.set(library, [...earlier, ...entries.map(({ id }) => id)]);
+    this.#progressOf(library.slot).refused = [];
   }
 
   /** Deletes those of the entries that nothing has taken over, and forgets what was refused. */

@@ -13,3 +13,5 @@ export { SyncBanner, troubleOf } from "./SyncBanner";
 export { deleteAlbum, moveAlbum, renameAlbum } from "./album-edits";
 export { loadClip, loadPhoto, useMedia } from "./use-media";
 export { useSelection } from "./use-selection";
+export { protectedPlaces } from "./document-actions";
+export { shareAsTheyAre } from "./share-items";

@@ -12,6 +12,7 @@ import type { ItemRow, OpenVault } from "@photo-vault/vault";
 
 import { i18n, showStatus } from "../../kit";
 import type { Routes } from "../../navigation/routes";
+import { documentActions } from "./document-actions";
 import type { MenuEntry } from "./menu";
 import { pickAlbum } from "./pick-album";
 import { hasGallery, saveOriginals } from "./save-originals";
@@ -92,6 +93,7 @@ export const itemActions: MenuEntry<ItemContext>[] = [
     },
   },
   { icon: FolderInput, testID: "action-move", label: () => t("move"), run: move },
+  ...documentActions,
   {
     icon: Images,
     testID: "save-gallery",

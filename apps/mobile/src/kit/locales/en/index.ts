@@ -3,6 +3,8 @@ import type { ErrorCode } from "@photo-vault/core";
 import common from "./common.json";
 import disguise from "./disguise.json";
 import errors from "./errors.json";
+import shareIn from "./shareIn.json";
+import documents from "./documents.json";
 import importing from "./import.json";
 import lock from "./lock.json";
 import security from "./security.json";
@@ -14,6 +16,8 @@ import welcome from "./welcome.json";
 
 export const en = {
   common,
+  shareIn,
+  documents,
   vault,
   viewer,
   disguise,
