@@ -7,7 +7,9 @@ import { i18n, showError } from "../kit";
 import { getEngine } from "./engine";
 
 function start(engine: Engine) {
-  const alarms = createAlarms(() => i18n.t("notification", { ns: "documents", returnObjects: true }));
+  const alarms = createAlarms(() =>
+    i18n.t("notification", { ns: "documents", returnObjects: true }),
+  );
   const shareIn = new ShareIn(engine);
   listenForSharedFiles((files) => void shareIn.receive(files).catch(showError)).catch(showError);
   return { alarms, reminders: new Reminders(engine, alarms), shareIn };

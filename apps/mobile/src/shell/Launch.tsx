@@ -12,10 +12,12 @@ export function Launch() {
 
   useEffect(() => {
     if (stage !== "starting") return;
-    startEngine().then(services).then(
-      () => setStage("started"),
-      (error: unknown) => setStage({ error }),
-    );
+    startEngine()
+      .then(services)
+      .then(
+        () => setStage("started"),
+        (error: unknown) => setStage({ error }),
+      );
   }, [stage]);
 
   if (stage === "starting") return null;

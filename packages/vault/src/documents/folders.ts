@@ -24,7 +24,9 @@ export const isDue = ({ expiresOn, reminderDays }: Item, now: number): boolean =
 /** Items with an expiry date, soonest first. Protected ones show only in their own album. */
 export async function datedItems({ items }: Library): Promise<(Item & { expiresOn: string })[]> {
   return (await items.expiring())
-    .flatMap(({ expiresOn, ...item }) => (expiresOn && !isProtected(item.albumId) ? { ...item, expiresOn } : []))
+    .flatMap(({ expiresOn, ...item }) =>
+      expiresOn && !isProtected(item.albumId) ? { ...item, expiresOn } : [],
+    )
     .sort((a, b) => a.expiresOn.localeCompare(b.expiresOn));
 }
 

@@ -7,10 +7,20 @@ import { isProtected } from "@photo-vault/vault";
 import type { Item } from "@photo-vault/vault";
 
 import { PdfView } from "../../device/PdfView";
-import { confirm, Empty, errorText, makeStyles, Picture, Spinner, Tap, useTheme, useTranslation } from "../../kit";
+import {
+  confirm,
+  Empty,
+  errorText,
+  makeStyles,
+  Picture,
+  Spinner,
+  Tap,
+  useTheme,
+  useTranslation,
+} from "../../kit";
 import { authenticate } from "../../session/authenticate";
 import { useVault } from "../../session/engine";
-import { loadClip, loadPhoto, shareAsTheyAre, useMedia, usePreview } from "../../session/library";
+import { loadClip, loadPhoto, shareFiles, useMedia, usePreview } from "../../session/library";
 
 interface ContentsProps {
   item: Item;
@@ -25,7 +35,7 @@ function Elsewhere({ item, reason }: { item: Item; reason: string }) {
   async function open() {
     const sure = await confirm(t("elsewhere.notice", { returnObjects: true }));
     if (!sure || (isProtected(item.albumId) && !(await authenticate()))) return;
-    await shareAsTheyAre(vault, [item.id]);
+    await shareFiles(vault, [item.id], { clean: false });
   }
 
   const action = { label: t("elsewhere.open"), testID: "open-elsewhere", onPress: open };
@@ -58,7 +68,11 @@ function Pdf({ item, onPage }: ContentsProps) {
   }
   return (
     <View style={styles.stage}>
-      {uri ? <PdfView uri={uri} background={colors.tile} onPage={onPage} onError={setFailure} /> : <Spinner />}
+      {uri ? (
+        <PdfView uri={uri} background={colors.tile} onPage={onPage} onError={setFailure} />
+      ) : (
+        <Spinner />
+      )}
     </View>
   );
 }
@@ -70,7 +84,9 @@ function Visual({ item }: { item: Item }) {
   const vault = useVault();
   const navigation = useNavigation();
   const preview = usePreview(item.id);
-  const sharp = useMedia(item.type === "video" ? null : item.id, (signal) => loadPhoto(vault, item, true, signal));
+  const sharp = useMedia(item.type === "video" ? null : item.id, (signal) =>
+    loadPhoto(vault, item, true, signal),
+  );
   const uri = sharp.uri ?? preview?.uri;
   return (
     <Tap
@@ -87,7 +103,11 @@ function Visual({ item }: { item: Item }) {
 export function Contents({ item, onPage }: ContentsProps) {
   const { t } = useTranslation("documents");
   if (item.parts[0].mime === "application/pdf") return <Pdf item={item} onPage={onPage} />;
-  return item.preview ? <Visual item={item} /> : <Elsewhere item={item} reason={t("elsewhere.otherType")} />;
+  return item.preview ? (
+    <Visual item={item} />
+  ) : (
+    <Elsewhere item={item} reason={t("elsewhere.otherType")} />
+  );
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -5,7 +5,18 @@ import { useEffect, useState } from "react";
 import { isProtected, renameFile, sizeOf } from "@photo-vault/vault";
 import type { Item } from "@photo-vault/vault";
 
-import { Empty, errorText, formatBytes, IconButton, LinkRow, prompt, Rows, Screen, useFocused, useTranslation } from "../../kit";
+import {
+  Empty,
+  errorText,
+  formatBytes,
+  IconButton,
+  LinkRow,
+  prompt,
+  Rows,
+  Screen,
+  useFocused,
+  useTranslation,
+} from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { useVault } from "../../session/engine";
 import { ItemActionBar, SyncBanner, troubleOf, useLibrary } from "../../session/library";
@@ -30,7 +41,8 @@ export function DocumentScreen({ route, navigation }: ScreenProps<"Document">) {
   // An item that is moved into a protected album must not stay on show outside it.
   const albumId = data?.item.albumId;
   if (albumId && !openedIn) setOpenedIn(albumId);
-  const isGone = data === null || Boolean(albumId && openedIn && albumId !== openedIn && isProtected(albumId));
+  const isGone =
+    data === null || Boolean(albumId && openedIn && albumId !== openedIn && isProtected(albumId));
   useEffect(() => {
     if (isGone && focused) navigation.goBack();
   }, [isGone, focused, navigation]);
@@ -55,7 +67,9 @@ export function DocumentScreen({ route, navigation }: ScreenProps<"Document">) {
       testID="document-screen"
       title={item.name}
       subtitle={pages ? t("pageOf", pages) : formatBytes(sizeOf(item))}
-      actions={<IconButton icon={Pencil} testID="rename" label={t("vault:rename")} onPress={rename} />}
+      actions={
+        <IconButton icon={Pencil} testID="rename" label={t("vault:rename")} onPress={rename} />
+      }
       footer={
         <>
           {trouble && <SyncBanner trouble={trouble} count={1} />}
@@ -64,7 +78,11 @@ export function DocumentScreen({ route, navigation }: ScreenProps<"Document">) {
             <LinkRow
               icon={CalendarClock}
               testID="expiry"
-              label={item.expiresOn ? expiryText(item.expiresOn, vault.ports.clock.now()) : t("expiry.add")}
+              label={
+                item.expiresOn
+                  ? expiryText(item.expiresOn, vault.ports.clock.now())
+                  : t("expiry.add")
+              }
               onPress={() => setEditing(true)}
             />
           </Rows>

@@ -51,8 +51,15 @@ function ExpiryForm({ item, onClose }: ExpiryProps) {
       <Text variant="caption" tone="secondary">
         {t(vault.ports.device.platform === "web" ? "expiry.noteBrowser" : "expiry.note")}
       </Text>
-      <Button kind="primary" testID="confirm" label={t("common:save")} onPress={() => save({ expiresOn, reminderDays })} />
-      {item.expiresOn && <Button kind="plain" label={t("expiry.remove")} onPress={() => save(null)} />}
+      <Button
+        kind="primary"
+        testID="confirm"
+        label={t("common:save")}
+        onPress={() => save({ expiresOn, reminderDays })}
+      />
+      {item.expiresOn && (
+        <Button kind="plain" label={t("expiry.remove")} onPress={() => save(null)} />
+      )}
     </>
   );
 }

@@ -26,7 +26,13 @@ export function FileRow({ item, selected, ...presses }: FileRowProps) {
   const selecting = selected !== undefined;
   const when = item.expiresOn ? expiryText(item.expiresOn, now) : formatDate(item.addedAt);
   return (
-    <Tap testID="file-row" role={selecting ? "checkbox" : "button"} aria-checked={selected} style={styles.row} {...presses}>
+    <Tap
+      testID="file-row"
+      role={selecting ? "checkbox" : "button"}
+      aria-checked={selected}
+      style={styles.row}
+      {...presses}
+    >
       <View style={styles.picture}>
         {item.preview ? <Thumbnail id={item.id} /> : <Icon icon={FileText} tone="secondary" />}
       </View>
@@ -38,7 +44,9 @@ export function FileRow({ item, selected, ...presses }: FileRowProps) {
           {`${when} · ${formatBytes(sizeOf(item))}`}
         </Text>
       </View>
-      {selecting && <Icon icon={selected ? CircleCheck : Circle} tone={selected ? "fill" : "tertiary"} />}
+      {selecting && (
+        <Icon icon={selected ? CircleCheck : Circle} tone={selected ? "fill" : "tertiary"} />
+      )}
     </Tap>
   );
 }

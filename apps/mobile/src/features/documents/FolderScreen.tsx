@@ -13,7 +13,8 @@ export function FolderScreen({ route, navigation }: ScreenProps<"Folder">) {
   const { t } = useTranslation("documents");
   const { data: folders, error } = useAlbums("documents");
   const folder = folders?.find(({ id }) => id === albumId);
-  const title = albumId === builtInAlbums.idWallet ? t("places.idWallet") : folder && albumName(folder);
+  const title =
+    albumId === builtInAlbums.idWallet ? t("places.idWallet") : folder && albumName(folder);
 
   const isGone = folders !== undefined && !title;
   useEffect(() => {

@@ -12,9 +12,25 @@ import { space } from "@photo-vault/design";
 import { builtInAlbums, filesIn } from "@photo-vault/vault";
 import type { AlbumOverview } from "@photo-vault/vault";
 
-import { Empty, errorText, IconButton, LinkRow, Rows, Screen, Text, useTranslation } from "../../kit";
+import {
+  Empty,
+  errorText,
+  IconButton,
+  LinkRow,
+  Rows,
+  Screen,
+  Text,
+  useTranslation,
+} from "../../kit";
 import { useVault } from "../../session/engine";
-import { albumName, ItemActionBar, showMenu, useAlbums, useLibrary, useSelection } from "../../session/library";
+import {
+  albumName,
+  ItemActionBar,
+  showMenu,
+  useAlbums,
+  useLibrary,
+  useSelection,
+} from "../../session/library";
 import { FileRow } from "./FileRow";
 import { addFiles, addMenu, folderMenu } from "./menus";
 
@@ -35,7 +51,9 @@ export function FolderView({ albumId, title, folder, children, testID }: FolderV
   const { data: all = [] } = useAlbums("documents");
   const { data: files, error } = useLibrary(albumId, (vault) => filesIn(vault, albumId));
   // Reversed, because the actions expect the newest first and a PDF's pages then follow this list.
-  const selection = useSelection(useMemo(() => files?.map(({ row }) => row).reverse() ?? [], [files]));
+  const selection = useSelection(
+    useMemo(() => files?.map(({ row }) => row).reverse() ?? [], [files]),
+  );
   const parentId = albumId === builtInAlbums.documents ? null : albumId;
   const folders = all.filter((each) => each.name !== null && each.parentId === parentId);
   const hasFiles = files !== undefined && files.length > 0;
@@ -49,9 +67,19 @@ export function FolderView({ albumId, title, folder, children, testID }: FolderV
   const actions = (
     <>
       {hasFiles && (
-        <IconButton icon={CircleCheck} testID="select" label={t("vault:select")} onPress={selection.begin} />
+        <IconButton
+          icon={CircleCheck}
+          testID="select"
+          label={t("vault:select")}
+          onPress={selection.begin}
+        />
       )}
-      <IconButton icon={Plus} testID="add" label={t("vault:add")} onPress={() => showMenu(t("vault:add"), addMenu, context)} />
+      <IconButton
+        icon={Plus}
+        testID="add"
+        label={t("vault:add")}
+        onPress={() => showMenu(t("vault:add"), addMenu, context)}
+      />
       {folder && (
         <IconButton
           icon={Ellipsis}

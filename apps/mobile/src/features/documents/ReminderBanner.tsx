@@ -22,10 +22,20 @@ export function ReminderBanner() {
   const { openSettings } = alarms;
   const action = {
     notAsked: { label: t("off.allow"), onPress: allowReminders },
-    denied: openSettings && { label: t("off.settings"), onPress: () => withSystemDialog(openSettings) },
+    denied: openSettings && {
+      label: t("off.settings"),
+      onPress: () => withSystemDialog(openSettings),
+    },
     unavailable: undefined,
   }[access];
   return (
-    <Banner testID="reminders-off" icon={BellOff} tone="warning" title={t("off.title")} text={t(`off.${access}`)} action={action} />
+    <Banner
+      testID="reminders-off"
+      icon={BellOff}
+      tone="warning"
+      title={t("off.title")}
+      text={t(`off.${access}`)}
+      action={action}
+    />
   );
 }

@@ -11,5 +11,7 @@ export function expiryText(day: string, now: number): string {
   const count = daysUntil(day, now);
   if (count < 0) return t("expiry.past", { date: formatDay(day) });
   if (count === 0) return t("expiry.today");
-  return count <= COUNTED_DAYS ? t("expiry.inDays", { count }) : t("expiry.on", { date: formatDay(day) });
+  return count <= COUNTED_DAYS
+    ? t("expiry.inDays", { count })
+    : t("expiry.on", { date: formatDay(day) });
 }

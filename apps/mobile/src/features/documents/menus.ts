@@ -35,7 +35,12 @@ export async function addFiles({ vault, navigation, albumId }: FolderContext): P
 
 /** The plus button of a folder and of the ID wallet. */
 export const addMenu: MenuEntry<FolderContext>[] = [
-  { icon: FilePlus, testID: "add-documents", label: () => i18n.t("addFiles", { ns: "documents" }), run: addFiles },
+  {
+    icon: FilePlus,
+    testID: "add-documents",
+    label: () => i18n.t("addFiles", { ns: "documents" }),
+    run: addFiles,
+  },
   {
     icon: ImagePlus,
     testID: "add-import",
@@ -47,12 +52,19 @@ export const addMenu: MenuEntry<FolderContext>[] = [
     testID: "new-folder",
     label: () => t("new.documents"),
     applies: ({ albumId }) => !isProtected(albumId),
-    run: ({ vault, albumId }) => askNewAlbum(vault, "documents", albumId === builtInAlbums.documents ? null : albumId),
+    run: ({ vault, albumId }) =>
+      askNewAlbum(vault, "documents", albumId === builtInAlbums.documents ? null : albumId),
   },
 ];
 
 export const folderMenu: MenuEntry<FolderContext & { album: AlbumOverview }>[] = [
   { icon: Pencil, testID: "album-rename", label: () => t("rename"), run: renameAlbum },
   { icon: FolderInput, testID: "album-move", label: () => t("move"), run: moveAlbum },
-  { icon: Trash2, testID: "album-delete", danger: true, label: () => t("deleteAlbum_documents"), run: deleteAlbum },
+  {
+    icon: Trash2,
+    testID: "album-delete",
+    danger: true,
+    label: () => t("deleteAlbum_documents"),
+    run: deleteAlbum,
+  },
 ];

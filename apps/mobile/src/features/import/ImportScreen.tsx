@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { AppError, limits } from "@photo-vault/core";
 import type { GalleryAccess, GalleryPick } from "@photo-vault/vault";
 
 import { filePicker } from "../../device/file-picker";
@@ -8,21 +7,20 @@ import { galleryPicker } from "../../device/gallery-picker";
 import { Button, Empty, Screen, showError, Spinner, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { useVault, withSystemDialog } from "../../session/engine";
+import { startImport } from "../../session/start-import";
 import { allowGallery } from "./allow-gallery";
 import { GalleryGrid } from "./GalleryGrid";
 
 /** Chooses what to import: by the gallery's own ids with full access, otherwise as copies. */
 export function ImportScreen({ navigation, route }: ScreenProps<"Import">) {
   const { t } = useTranslation("import");
-  const { imports, ports } = useVault();
+  const vault = useVault();
+  const { imports, ports } = vault;
   const [access, setAccess] = useState<GalleryAccess>();
   const placement = { albumId: route.params.albumId };
 
   async function start(count: number, run: () => Promise<unknown>) {
-    if (count > limits.importItems) throw new AppError("tooManyItems");
-    // An earlier import's successes would be taken for this one's; its failures stay for a retry.
-    void imports.dismiss((row) => row.state !== "failed");
-    run().catch(showError);
+    startImport(vault, count, run);
     navigation.replace("ImportProgress");
   }
   const importPicks = (picks: GalleryPick[]) =>

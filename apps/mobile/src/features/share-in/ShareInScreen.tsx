@@ -5,7 +5,18 @@ import { useStore } from "zustand";
 
 import type { Section, SharedFiles } from "@photo-vault/vault";
 
-import { Button, confirm, formatBytes, Rows, Screen, showError, Spinner, Text, useTranslation, ValueRow } from "../../kit";
+import {
+  Button,
+  confirm,
+  formatBytes,
+  Rows,
+  Screen,
+  showError,
+  Spinner,
+  Text,
+  useTranslation,
+  ValueRow,
+} from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { useVault } from "../../session/engine";
 import { pickAlbum } from "../../session/library";
@@ -45,7 +56,12 @@ export function ShareInScreen({ navigation }: ScreenProps<"ShareIn">) {
   }
 
   async function discard() {
-    const question = { title: t("discardQuestion", { count }), body: t("discardNote"), action: t("discard"), danger: true };
+    const question = {
+      title: t("discardQuestion", { count }),
+      body: t("discardNote"),
+      action: t("discard"),
+      danger: true,
+    };
     if (count > 0 && !(await confirm(question))) return;
     await shareIn.discard(vault, entries);
     navigation.goBack();
@@ -53,9 +69,26 @@ export function ShareInScreen({ navigation }: ScreenProps<"ShareIn">) {
 
   const choices = (
     <>
-      <Button kind="primary" testID="share-in-album" disabled={busy} label={t("to.photos")} onPress={() => saveTo("photos")} />
-      <Button testID="share-in-documents" disabled={busy} label={t("to.documents")} onPress={() => saveTo("documents")} />
-      <Button kind="plain" testID="share-in-discard" disabled={busy} label={t("discard")} onPress={discard} />
+      <Button
+        kind="primary"
+        testID="share-in-album"
+        disabled={busy}
+        label={t("to.photos")}
+        onPress={() => saveTo("photos")}
+      />
+      <Button
+        testID="share-in-documents"
+        disabled={busy}
+        label={t("to.documents")}
+        onPress={() => saveTo("documents")}
+      />
+      <Button
+        kind="plain"
+        testID="share-in-discard"
+        disabled={busy}
+        label={t("discard")}
+        onPress={discard}
+      />
     </>
   );
 
@@ -69,7 +102,14 @@ export function ShareInScreen({ navigation }: ScreenProps<"ShareIn">) {
       {refused.length > 0 && (
         <Rows title={t("refused")}>
           {refused.slice(0, LISTED).map(({ name, error }, index) => (
-            <ValueRow key={index} danger icon={CircleAlert} testID="share-in-refused" label={name} detail={t(`errors:${error}`)} />
+            <ValueRow
+              key={index}
+              danger
+              icon={CircleAlert}
+              testID="share-in-refused"
+              label={name}
+              detail={t(`errors:${error}`)}
+            />
           ))}
         </Rows>
       )}

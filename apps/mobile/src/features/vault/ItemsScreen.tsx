@@ -90,7 +90,11 @@ export function ItemsScreen(props: ItemsScreenProps) {
         rows={rows ?? NONE}
         selected={selection.ids}
         onSelect={selection.select}
-        onOpen={({ id }) => navigation.navigate("Viewer", { itemId: id, query })}
+        onOpen={({ id, type }) =>
+          type === "document"
+            ? navigation.navigate("Document", { itemId: id })
+            : navigation.navigate("Viewer", { itemId: id, query })
+        }
         header={header}
         empty={renderEmpty()}
       />

@@ -29,7 +29,11 @@ async function protect({ vault, rows }: Context) {
     options: protectedPlaces.map(({ id, icon }) => ({ value: id, label: t(`places.${id}`), icon })),
   });
   if (!albumId || !(await authenticate())) return false;
-  await moveItems(vault, rows.map(({ id }) => id), albumId);
+  await moveItems(
+    vault,
+    rows.map(({ id }) => id),
+    albumId,
+  );
   showStatus(t("protect.done", { count: rows.length }));
   return true;
 }

@@ -14,4 +14,4 @@ export { deleteAlbum, moveAlbum, renameAlbum } from "./album-edits";
 export { loadClip, loadPhoto, useMedia } from "./use-media";
 export { useSelection } from "./use-selection";
 export { protectedPlaces } from "./document-actions";
-export { shareAsTheyAre } from "./share-items";
+export { shareFiles } from "./share-items";

@@ -33,7 +33,15 @@ export async function shareItems(vault: OpenVault, ids: readonly string[]) {
       },
     ],
   });
-  if (clean === null) return false;
+  return clean === null ? false : shareFiles(vault, ids, { clean });
+}
+
+/** The same, for a caller that has already asked. */
+export async function shareFiles(
+  vault: OpenVault,
+  ids: readonly string[],
+  { clean }: { clean: boolean },
+) {
   await exportWithStatus(vault, ids, {
     kind: "share",
     destination: (files, signal) => withSystemDialog(() => saveOut.share(files, signal)),
