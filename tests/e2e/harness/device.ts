@@ -65,7 +65,7 @@ export class Device {
       locale: "en-GB",
       ...settings,
     });
-    context.setDefaultTimeout(60_000);
+    context.setDefaultTimeout(Number(process.env.E2E_WAIT_MS ?? 60_000));
     await context.addInitScript(galleryPickerScript);
     const page = context.pages()[0] ?? (await context.newPage());
     const device = new Device(page, await context.newCDPSession(page), origin);
