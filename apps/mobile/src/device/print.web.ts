@@ -2,7 +2,7 @@ import type { PdfLayout } from "@photo-vault/vault";
 
 /** In a browser expo-print only opens the print dialog, so the file is put together here. */
 export async function printPdf({ paper, pages }: PdfLayout): Promise<Uint8Array> {
-  const { PDFDocument } = await import("pdf-lib");
+  const { PDFDocument } = await import("pdf-lib/dist/pdf-lib.esm.js");
   const pdf = await PDFDocument.create({ updateMetadata: false });
   for (const { jpeg } of pages) {
     // pdf-lib reads from the start of the underlying buffer, whatever the view's offset.
