@@ -7,6 +7,8 @@ export const limits = {
   albumNameLength: 60,
   messageLength: 20_000,
   attachmentBytes: 100 * MB,
+  allAttachmentsBytes: 5000 * MB,
+  reportNoteLength: 500,
   voiceMs: 15 * 60_000,
   jsonBytes: MB,
   pdfPages: 150,

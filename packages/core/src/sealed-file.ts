@@ -86,7 +86,7 @@ export async function sealFile(
  * was altered, and stop once `signal` aborts. Closing the result closes `sealed`.
  */
 export async function openSealedFile(
-  crypto: CryptoPort,
+  crypto: Pick<CryptoPort, "decrypt">,
   file: FileKey,
   sealed: ByteSource,
   signal?: AbortSignal,

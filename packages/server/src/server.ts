@@ -12,6 +12,7 @@ import type { ReceiptVerifier } from "./billing/verifier.ts";
 import { removeDoomed } from "./blobs/deletion.ts";
 import { findBlob, pieceKey } from "./blobs/pieces.ts";
 import { serveBlobs } from "./blobs/routes.ts";
+import { serveChat } from "./chat/routes.ts";
 import type { Context } from "./context.ts";
 import { createApp } from "./http/app.ts";
 import { Router } from "./http/router.ts";
@@ -21,6 +22,7 @@ import { Hub } from "./live/hub.ts";
 import { connectInProcess, serveSockets } from "./live/sockets.ts";
 import type { Listener } from "./live/sockets.ts";
 import { logFault } from "./log.ts";
+import { serveReports } from "./moderation/routes.ts";
 import { loadSecret } from "./secrets.ts";
 import { openStorage } from "./storage.ts";
 import type { StorageOptions } from "./storage.ts";
@@ -37,6 +39,8 @@ const areas = [
   serveBilling,
   serveBlobs,
   serveSync,
+  serveChat,
+  serveReports,
   serveSockets,
 ];
 

@@ -4,7 +4,9 @@ import { blockMigrations } from "../accounts/blocks.ts";
 import { accountMigrations } from "../accounts/tables.ts";
 import { billingMigrations } from "../billing/tables.ts";
 import { blobMigrations } from "../blobs/tables.ts";
+import { chatMigrations } from "../chat/tables.ts";
 import { socketMigrations } from "../live/tables.ts";
+import { moderationMigrations } from "../moderation/tables.ts";
 import { syncMigrations } from "../sync/tables.ts";
 import type { Db } from "./schema.ts";
 
@@ -15,6 +17,8 @@ const migrations = {
   ...syncMigrations,
   ...blockMigrations,
   ...billingMigrations,
+  ...chatMigrations,
+  ...moderationMigrations,
   ...socketMigrations,
 };
 

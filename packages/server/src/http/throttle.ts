@@ -7,6 +7,8 @@ const MINUTE = 60_000;
 
 const rates = {
   lookUp: { most: 60, ms: MINUTE },
+  message: { most: 600, ms: MINUTE },
+  report: { most: 30, ms: 60 * MINUTE },
   password: { most: 20, ms: 15 * MINUTE },
   signIn: { most: 20, ms: MINUTE },
   signUp: { most: 20, ms: 60 * MINUTE },
