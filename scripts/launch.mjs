@@ -27,6 +27,9 @@ const tasks = {
   "test:phones": {
     steps: [["vitest", "run", "--config", "tests/phones/vitest.config.ts", ...args]],
   },
+  "test:removal": {
+    steps: [["env", "SCHEDULES=10000", "vitest", "run", "packages/vault/src/removal/simulation"]],
+  },
   bench: { isTest: true, steps: [buildWeb, ["node", "tests/bench/run.ts", ...args]] },
 };
 

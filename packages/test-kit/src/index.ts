@@ -13,3 +13,4 @@ export * from "./node/echo-server.ts";
 export * from "./device.ts";
 export * from "./server.ts";
 export * from "./fixtures/many-items.ts";
+export * from "./independent-reader.ts";

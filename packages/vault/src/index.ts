@@ -10,7 +10,7 @@ export type * from "./ports/index.ts";
 export type * from "./session.ts";
 export type { Placement } from "./import/describe-item.ts";
 export type { GalleryPick } from "./import/import-assets.ts";
-export { isFinished, type ImportRow } from "./import/queue.ts";
+export { isFinished, isOnlyCopy, type ImportRow } from "./import/queue.ts";
 export type { IncomingFile } from "./inbox/bundle.ts";
 export type { InboxEntry } from "./inbox/inbox.ts";
 export type { AlbumSummary } from "./library/albums.ts";

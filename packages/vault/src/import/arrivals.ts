@@ -10,9 +10,14 @@ import { pairUp } from "./pairing.ts";
 
 export const IMPORT_PURPOSE = "import";
 
+/** A "copy" has an original elsewhere. What was "made" in the app has none. */
+export type ArrivalSource = "copy" | "made";
+
 /** Loose files on their way into the inbox. They may be the only copy, so a lock does not stop them. */
 export class Arrival {
   readonly name: string;
+  readonly placement: Placement;
+  readonly source: ArrivalSource;
   /** The import that shows this arrival listens here. */
   watcher: BundleOptions = {};
   readonly #files: readonly IncomingFile[];
@@ -20,7 +25,14 @@ export class Arrival {
   #stop = new AbortController();
   #entryId: Promise<string> | undefined;
 
-  constructor(files: readonly IncomingFile[], put: (options: BundleOptions) => Promise<string>) {
+  constructor(
+    files: readonly IncomingFile[],
+    placement: Placement,
+    source: ArrivalSource,
+    put: (options: BundleOptions) => Promise<string>,
+  ) {
+    this.placement = placement;
+    this.source = source;
     this.name = files[0]?.name ?? "";
     this.#files = files;
     this.#put = put;
@@ -73,13 +85,17 @@ export class Arrivals {
     this.#inbox = inbox;
   }
 
-  async add(files: readonly IncomingFile[], placement: Placement): Promise<Arrival[]> {
+  async add(
+    files: readonly IncomingFile[],
+    placement: Placement,
+    source: ArrivalSource = "made",
+  ): Promise<Arrival[]> {
     const groups = await pairUp(files, async (file) => ({
       folder: "",
       facts: await withOpen(file.open(), inspect),
     }));
     return groups.map((group) => {
-      const arrival = new Arrival(group, (options) =>
+      const arrival = new Arrival(group, placement, source, (options) =>
         this.#limit(() => this.#inbox.put(IMPORT_PURPOSE, group, placement, options)),
       );
       this.waiting.add(arrival);

@@ -68,8 +68,9 @@ async function jobsOf(library: Library, id: string, batch: Batch): Promise<Job[]
       [id, position, state, itemId, error],
     ];
     return {
+      name: group[0].name,
+      albumId: batch.placement.albumId,
       row: {
-        name: group[0].name,
         source: "gallery",
         ...(result && {
           state: result.state,

@@ -3,7 +3,7 @@ import { AppError, limits } from "@photo-vault/core";
 import type { IncomingFile } from "../inbox/bundle.ts";
 import type { InboxEntry } from "../inbox/inbox.ts";
 import type { Library } from "../library/library.ts";
-import type { Arrival } from "./arrivals.ts";
+import type { Arrival, ArrivalSource } from "./arrivals.ts";
 import type { Placement } from "./describe-item.ts";
 import { resumeBatches, startBatch } from "./gallery-batches.ts";
 import type { GalleryPick } from "./import-assets.ts";
@@ -60,7 +60,7 @@ export class Imports extends ImportQueue {
     const arrivals = [...slot.arrivals.waiting];
     const jobs = [
       ...(await resumeBatches(this.#library)),
-      ...arrivals.map((each) => this.#arrivalJob(each, "copy")),
+      ...arrivals.map((each) => this.#arrivalJob(each)),
     ];
     for (const id of slot.arrivals.leftByEarlierLaunch) {
       const entry = await slot.inbox.open<Placement>(localKey, id).catch(() => undefined);
@@ -69,26 +69,30 @@ export class Imports extends ImportQueue {
     return jobs;
   }
 
-  async #arrive(files: readonly IncomingFile[], placement: Placement, source: "copy" | "made") {
-    const arrivals = await this.#library.slot.arrivals.add(files, placement);
-    return arrivals.map((arrival) => this.#arrivalJob(arrival, source));
+  async #arrive(files: readonly IncomingFile[], placement: Placement, source: ArrivalSource) {
+    const arrivals = await this.#library.slot.arrivals.add(files, placement, source);
+    return arrivals.map((arrival) => this.#arrivalJob(arrival));
   }
 
   #entryJob(entry: InboxEntry, placement: Placement): Job {
     return {
-      row: { name: entry.files[0]?.name ?? "", source: "copy" },
+      name: entry.files[0]?.name ?? "",
+      albumId: placement.albumId,
+      row: { source: "copy" },
       run: () => importEntry(this.#library, entry, placement),
     };
   }
 
-  #arrivalJob(arrival: Arrival, source: "copy" | "made"): Job {
+  #arrivalJob(arrival: Arrival): Job {
     const { localKey, slot } = this.#library;
     return {
-      row: { name: arrival.name, source },
+      name: arrival.name,
+      albumId: arrival.placement.albumId,
+      row: { source: arrival.source },
       run: async (options) => {
         arrival.watcher = options;
-        const entry = await slot.inbox.open<Placement>(localKey, await arrival.seal());
-        const stored = await importEntry(this.#library, entry, entry.note);
+        const entry = await slot.inbox.open(localKey, await arrival.seal());
+        const stored = await importEntry(this.#library, entry, arrival.placement);
         slot.arrivals.waiting.delete(arrival);
         return stored;
       },

@@ -5,13 +5,15 @@ import { codeOf, stopIfAborted } from "@photo-vault/core";
 import type { ErrorCode } from "@photo-vault/core";
 
 import type { BundleOptions } from "../inbox/bundle.ts";
+import { isProtected } from "../library/model.ts";
 import type { Statement } from "../ports/index.ts";
 import type { Session } from "../session.ts";
 import type { Stored } from "./store-item.ts";
 
 export interface ImportRow {
   id: number;
-  name: string;
+  /** Null for a protected album, since the list needs no second authentication. */
+  name: string | null;
   /** Only an import from the gallery has an original that can be removed. */
   source: "gallery" | "copy" | "made";
   state: "waiting" | "working" | "stored" | "duplicate" | "failed";
@@ -22,7 +24,9 @@ export interface ImportRow {
 }
 
 export interface Job {
-  row: Pick<ImportRow, "name" | "source"> & Partial<Pick<ImportRow, "state" | "itemId" | "error">>;
+  name: string;
+  albumId: string;
+  row: Pick<ImportRow, "source"> & Partial<Pick<ImportRow, "state" | "itemId" | "error">>;
   run(options: BundleOptions): Promise<Stored>;
   /** Records a failure, so that the job does not start again by itself after a lock. */
   failure?(error: ErrorCode): Statement;
@@ -40,6 +44,10 @@ const REDRAW_MS = 100;
 
 export const isFinished = (row: ImportRow): boolean =>
   row.state !== "waiting" && row.state !== "working";
+
+/** Something made in the app that is not in the vault yet. Only the user may give it up. */
+export const isOnlyCopy = (row: ImportRow): boolean =>
+  row.state === "failed" && row.source === "made";
 
 /** Runs import jobs a few at a time, each succeeding or failing alone, and publishes their rows. */
 export class ImportQueue {
@@ -63,7 +71,11 @@ export class ImportQueue {
   }
 
   /** Resolves with the jobs' rows once all have ended. Throws `cancelled` if the vault locks first. */
-  protected async add(planned: readonly Job[] | Promise<readonly Job[]>): Promise<ImportRow[]> {
+  protected add(planned: readonly Job[] | Promise<readonly Job[]>): Promise<ImportRow[]> {
+    return this.#track(this.#plan(planned));
+  }
+
+  async #plan(planned: readonly Job[] | Promise<readonly Job[]>): Promise<ImportRow[]> {
     const { signal } = this.#stop;
     this.state.setState(({ preparing }) => ({ preparing: preparing + 1 }));
     let entries: Entry[];
@@ -72,19 +84,29 @@ export class ImportQueue {
     } finally {
       this.state.setState(({ preparing }) => ({ preparing: preparing - 1 }));
     }
-    await this.#start(
-      entries.filter(({ row }) => !isFinished(row)),
-      signal,
-    );
+    const waiting = entries.filter(({ row }) => !isFinished(row));
+    await this.#start(waiting, signal);
     stopIfAborted(this.#session.signal);
     return entries.map(({ row }) => row);
+  }
+
+  #track<Result>(work: Promise<Result>): Promise<Result> {
+    const tracked = work.finally(() => this.#running.delete(tracked));
+    this.#running.add(tracked);
+    return tracked;
   }
 
   #enter(jobs: readonly Job[]): Entry[] {
     stopIfAborted(this.#session.signal);
     const entries = jobs.map((job): Entry => ({
       job,
-      row: { state: "waiting", ...job.row, id: this.#nextId++, progress: 0 },
+      row: {
+        state: "waiting",
+        ...job.row,
+        id: this.#nextId++,
+        name: isProtected(job.albumId) ? null : job.name,
+        progress: 0,
+      },
     }));
     for (const entry of entries) this.#entries.set(entry.row.id, entry);
     this.#publish();
@@ -103,15 +125,15 @@ export class ImportQueue {
     const failed = [...this.#entries.values()].filter(({ row }) => row.state === "failed");
     for (const entry of failed)
       entry.row = { ...entry.row, state: "waiting", progress: 0, error: undefined };
-    return this.#start(failed, this.#stop.signal);
+    return this.#track(this.#start(failed, this.#stop.signal));
   }
 
   async idle(): Promise<void> {
-    while (this.#running.size > 0) await Promise.all(this.#running);
+    while (this.#running.size > 0) await Promise.allSettled(this.#running);
   }
 
-  /** Forgets the finished rows that `which` picks. */
-  async dismiss(which: (row: ImportRow) => boolean = () => true): Promise<void> {
+  /** Forgets the finished rows that `which` picks, and lets go of their files. */
+  async dismiss(which = (row: ImportRow) => !isOnlyCopy(row)): Promise<void> {
     const finished = [...this.#entries.values()].filter(({ row }) => isFinished(row) && which(row));
     for (const { row } of finished) this.#entries.delete(row.id);
     this.#publish();
@@ -119,13 +141,9 @@ export class ImportQueue {
   }
 
   async #start(entries: readonly Entry[], signal: AbortSignal): Promise<void> {
-    const run = this.#limit
-      .map(entries, (entry) => this.#run(entry, signal))
-      .then(() => this.#recordFailures(entries));
-    this.#running.add(run);
     this.#publish();
-    await run;
-    this.#running.delete(run);
+    await this.#limit.map(entries, (entry) => this.#run(entry, signal));
+    await this.#recordFailures(entries);
     this.#publish();
   }
 

@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { space } from "@photo-vault/design";
-import { isFinished } from "@photo-vault/vault";
+import { isFinished, isOnlyCopy } from "@photo-vault/vault";
 
-import { Button, Screen, useTranslation } from "../../kit";
+import { Button, confirm, Screen, showError, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { useVault } from "../../session/engine";
 import { useLibrary } from "../../session/library";
@@ -32,9 +32,24 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
   const question = answered ? undefined : groups?.find(({ reason }) => reason === "notAsked");
   const copies = rows.filter((row) => row.source === "copy" && row.itemId).length;
 
+  // Leaving clears the successes. Failures stay on the Vault screen until Done.
+  useEffect(
+    () =>
+      navigation.addListener("beforeRemove", () => {
+        if (finished) imports.dismiss((row) => row.state !== "failed").catch(showError);
+      }),
+    [navigation, imports, finished],
+  );
+
   const done = async () => {
+    const question = {
+      title: t("unsaved.title"),
+      body: t("unsaved.body"),
+      action: t("unsaved.discard"),
+    };
+    if (rows.some(isOnlyCopy) && !(await confirm({ ...question, danger: true }))) return;
     navigation.goBack();
-    await imports.dismiss();
+    await imports.dismiss(() => true);
   };
   const remove = (ids: string[]) => {
     setAnswered(true);

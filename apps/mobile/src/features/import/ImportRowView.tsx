@@ -42,12 +42,13 @@ export function ImportRowView({ row }: { row: ImportRow }) {
   const stage = useStore(removal.state, (state) =>
     row.state === "failed" ? "failed" : stageOf({ ...row, state: row.state }, item, state),
   );
+  const name = row.name ?? t("row.protected");
   const [icon, tone] = marks[stage];
   return (
     <View testID="import-row" style={styles.row}>
       <View style={styles.words}>
         <Text numberOfLines={1} ellipsizeMode="middle">
-          {row.name}
+          {name}
         </Text>
         <Text variant="caption" tone={stage === "failed" ? "danger" : "secondary"}>
           {stage === "failed" ? t(`errors:${row.error ?? "unknown"}`) : t(`row.${stage}`)}
@@ -55,7 +56,7 @@ export function ImportRowView({ row }: { row: ImportRow }) {
       </View>
       {stage === "working" ? (
         <View style={styles.bar}>
-          <ProgressBar value={row.progress} label={row.name} />
+          <ProgressBar value={row.progress} label={name} />
         </View>
       ) : (
         <Icon icon={icon} tone={tone} />
