@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { readdir, readFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { createInterface } from "node:readline";
+import { DatabaseSync } from "node:sqlite";
 
 import type { Stored } from "./plaintext.ts";
 
@@ -44,6 +45,12 @@ export class Server {
 
   async stop(): Promise<void> {
     if (this.#process?.kill("SIGKILL")) await once(this.#process, "exit");
+  }
+
+  /** Sets up what no route can, such as an account that is nearly full. */
+  runSql(sql: string): void {
+    using database = new DatabaseSync(join(this.dataDir, "vault.sqlite"), { timeout: 10_000 });
+    database.exec(sql);
   }
 
   /** Every file in the data folder. */

@@ -28,9 +28,8 @@ async function simulate(count) {
   let server;
   const tally = { removed: 0, kept: 0 };
   try {
-    for (const [index, schedule] of fc
-      .sample(schedules, { seed: SEED, numRuns: count })
-      .entries()) {
+    const drawn = await fc.sample(schedules, { seed: SEED, numRuns: count });
+    for (const [index, schedule] of drawn.entries()) {
       if (index % SCHEDULES_PER_SERVER === 0) {
         await server?.close();
         server = await startServer();

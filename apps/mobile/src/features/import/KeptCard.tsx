@@ -1,10 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
+import X from "lucide-react-native/icons/x";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { space } from "@photo-vault/design";
 import { builtInAlbums } from "@photo-vault/vault";
 import type { KeptGroup } from "@photo-vault/vault";
 
-import { Button, confirm, formatBytes, showError, Text, useTranslation } from "../../kit";
+import {
+  Button,
+  confirm,
+  formatBytes,
+  IconButton,
+  showError,
+  Text,
+  useTranslation,
+} from "../../kit";
 import { useVault } from "../../session/engine";
 import { useLibrary } from "../../session/library";
 import { allowGallery } from "./allow-gallery";
@@ -84,13 +95,15 @@ export function KeptCard({ group }: { group: KeptGroup }) {
               onPress={() => setNameCount(nameCount * 10)}
             />
           )}
-          <Button kind="plain" label={t("kept.forget")} onPress={forget} />
         </>
       }
     >
-      <Text variant="strong" role="heading">
-        {t(`reason.${group.reason}.title`)}
-      </Text>
+      <View style={styles.heading}>
+        <Text variant="strong" role="heading" style={styles.title}>
+          {t(`reason.${group.reason}.title`)}
+        </Text>
+        <IconButton icon={X} tone="secondary" label={t("kept.forget")} onPress={forget} />
+      </View>
       <Text>{t(`reason.${group.reason}.body`)}</Text>
       <Text variant="caption" tone="secondary">
         {t("kept.amount", { count: group.ids.length, size: formatBytes(group.bytes) })}
@@ -101,3 +114,13 @@ export function KeptCard({ group }: { group: KeptGroup }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginVertical: -space.md,
+    marginRight: -space.md,
+  },
+  title: { flex: 1 },
+});
