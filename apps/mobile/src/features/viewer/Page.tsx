@@ -11,7 +11,7 @@ import type { Item, ItemRow } from "@photo-vault/vault";
 
 import { Icon, Picture, Tap, useFocused, useTranslation } from "../../kit";
 import { useVault } from "../../session/engine";
-import { loadClip, loadPhoto, useMedia, usePreview } from "../../session/library";
+import { loadClip, loadPhoto, useLibrary, useMedia, usePreview } from "../../session/library";
 import { Clip } from "./Clip";
 import { Notice } from "./Notice";
 
@@ -22,6 +22,8 @@ interface PageProps {
   held: boolean;
   zoomStyle: ComponentProps<typeof Animated.View>["style"];
   onPlayer: (player: VideoPlayer | null) => void;
+  /** A button on the page was pressed, so that touch was no tap on the picture. */
+  onButton: () => void;
 }
 
 const unsupported = new AppError("unsupportedType");
@@ -64,7 +66,7 @@ function Content({
   previewUri,
   ...page
 }: PageProps & { item: Item; previewUri: string | null }) {
-  const { row, current, held, zoomStyle, onPlayer } = page;
+  const { row, current, held, zoomStyle, onPlayer, onButton } = page;
   const { t } = useTranslation("viewer");
   const inView = useFocused() && current;
   const isVideo = item.type === "video";
@@ -103,14 +105,23 @@ function Content({
         ) : null}
       </Animated.View>
       {current && (error || waiting) ? (
-        <Notice error={error} onRetry={() => setTries(tries + 1)} />
+        <Notice
+          error={error}
+          onRetry={() => {
+            onButton();
+            setTries(tries + 1);
+          }}
+        />
       ) : null}
       {isVideo && !started && (
         <Tap
           aria-label={t("play")}
           testID={current ? "viewer-play" : undefined}
           focusable={current}
-          onPress={() => setStarted(true)}
+          onPress={() => {
+            onButton();
+            setStarted(true);
+          }}
           style={styles.play}
         >
           <Icon filled icon={Play} size={26} color={onPhoto.text} />
@@ -121,8 +132,13 @@ function Content({
 }
 
 export function Page(props: PageProps) {
-  const preview = usePreview(props.row.id);
-  return preview ? <Content {...props} item={preview.item} previewUri={preview.uri} /> : null;
+  const { id } = props.row;
+  const preview = usePreview(id);
+  // The preview may have to come from the cloud first, and it gives no reason when it fails.
+  const record = useLibrary(id, ({ items }) => items.get(id));
+  const item = preview?.item ?? record.data;
+  if (!item) return record.error ? <Notice error={record.error} /> : null;
+  return <Content {...props} item={item} previewUri={preview?.uri ?? null} />;
 }
 
 const styles = StyleSheet.create({

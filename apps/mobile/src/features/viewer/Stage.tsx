@@ -38,7 +38,7 @@ export function Stage({ previous, row, next, held, onShow, onPlayer, ...events }
     onShow(target);
   }
 
-  const { gesture, stripStyle, zoomStyle, zoomBy } = useStageGestures({
+  const { gesture, stripStyle, zoomStyle, zoomBy, skipTap } = useStageGestures({
     ...events,
     onStep,
     frame,
@@ -92,6 +92,7 @@ export function Stage({ previous, row, next, held, onShow, onPlayer, ...events }
                     held={held}
                     zoomStyle={zoomStyle}
                     onPlayer={onPlayer}
+                    onButton={skipTap}
                   />
                 </View>
               ),

@@ -5,7 +5,7 @@ import Play from "lucide-react-native/icons/play";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { size, space } from "@photo-vault/design";
+import { onPhoto, radius, size, space } from "@photo-vault/design";
 
 import { formatDuration, IconButton, Text, useKeys, useTheme, useTranslation } from "../../kit";
 
@@ -82,6 +82,13 @@ export function Transport({ player }: { player: VideoPlayer }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingRight: space.sm },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.card,
+    backgroundColor: onPhoto.backing,
+  },
   slider: { flex: 1, height: size.touch },
 });

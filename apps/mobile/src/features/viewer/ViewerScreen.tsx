@@ -100,7 +100,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<"Viewer">) {
           >
             {trouble && <SyncBanner trouble={trouble} count={1} />}
             {player && <Transport player={player} />}
-            <ItemActionBar rows={[row]} />
+            <ItemActionBar key={row.id} rows={[row]} />
           </View>
         )}
         {row && showDetails && <Details row={row} onClose={() => setShowDetails(false)} />}

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import {
   useCompetingGestures,
   useExclusiveGestures,
@@ -134,7 +134,17 @@ export function useStageGestures(stage: Stage) {
     },
   });
 
-  const tap = useTapGesture({ disableReanimated: true, maxDistance: 10, onActivate: onTap });
+  const onButton = useRef(false);
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: 10,
+    onBegin: () => {
+      onButton.current = false;
+    },
+    onActivate: () => {
+      if (!onButton.current) onTap();
+    },
+  });
 
   const hold = useLongPressGesture({
     disableReanimated: true,
@@ -153,6 +163,9 @@ export function useStageGestures(stage: Stage) {
     zoomStyle: useAnimatedStyle(() => ({
       transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
     })),
+    skipTap: () => {
+      onButton.current = true;
+    },
     zoomBy: (factor: number) =>
       zoomAbout(
         Math.min(MAX_ZOOM, Math.max(1, zoom.get() * factor)),
