@@ -2,8 +2,6 @@ import type { ErrorCode } from "@photo-vault/core";
 
 import common from "./common.json";
 import disguise from "./disguise.json";
-import errors from "./errors.json";
-import shareIn from "./shareIn.json";
 import documents from "./documents.json";
 import errors from "./errors.json";
 import importing from "./import.json";
