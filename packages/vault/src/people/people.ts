@@ -72,6 +72,11 @@ export class People {
     return this.#inTurn(() => this.#store(person, true));
   }
 
+  /** For changed keys that the user chose to trust without a scan. */
+  accept(person: Person): Promise<PinnedPerson> {
+    return this.#inTurn(() => this.#store(person, false));
+  }
+
   get(userId: string): Promise<PinnedPerson | undefined> {
     return userId === this.#account.userId ? this.me() : this.#read(`id/${userId}`);
   }
