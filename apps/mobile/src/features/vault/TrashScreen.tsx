@@ -1,6 +1,7 @@
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import Shield from "lucide-react-native/icons/shield";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@photo-vault/design";
@@ -13,11 +14,14 @@ import {
   confirm,
   Empty,
   errorText,
+  LinkRow,
+  Rows,
   Screen,
   showStatus,
   Text,
   useTranslation,
 } from "../../kit";
+import { authenticate } from "../../session/authenticate";
 import { useVault } from "../../session/engine";
 import { ItemGrid, useLibrary, useSelection } from "../../session/library";
 import { StealthButton } from "./HeaderButtons";
@@ -30,7 +34,12 @@ export function TrashScreen() {
     await trash.purgeExpired();
     return trash.list();
   });
-  const rows = useMemo(() => data?.filter((row) => !isProtected(row.albumId)) ?? [], [data]);
+  const [revealed, setRevealed] = useState(false);
+  const rows = useMemo(
+    () => data?.filter((row) => revealed || !isProtected(row.albumId)) ?? [],
+    [data, revealed],
+  );
+  const hidesSome = data !== undefined && data.length > rows.length;
   const selection = useSelection(rows);
 
   async function restore() {
@@ -91,6 +100,16 @@ export function TrashScreen() {
           {t(cloud ? "trash.noteCloud" : "trash.note")}
         </Text>
       )}
+      {hidesSome && (
+        <Rows>
+          <LinkRow
+            icon={Shield}
+            testID="trash-protected"
+            label={t("trash.showProtected")}
+            onPress={async () => setRevealed(await authenticate())}
+          />
+        </Rows>
+      )}
     </View>
   );
 
@@ -113,7 +132,11 @@ export function TrashScreen() {
         onOpen={({ id }) => selection.select(new Set([id]))}
         noteOf={({ deletedAt }) => t("trash.daysLeft", { count: trash.daysLeft(deletedAt ?? 0) })}
         header={header}
-        empty={data && <Empty inset title={t("trash.none")} body={t("trash.noneHelp")} />}
+        empty={
+          data?.length === 0 ? (
+            <Empty inset title={t("trash.none")} body={t("trash.noneHelp")} />
+          ) : null
+        }
       />
     </Screen>
   );

@@ -1,14 +1,18 @@
-import { itemIdsIn } from "@photo-vault/vault";
-import type { OpenVault } from "@photo-vault/vault";
+import { itemIdsIn, protectedAlbumIds } from "@photo-vault/vault";
+import type { OpenVault, Section } from "@photo-vault/vault";
 
+import { i18n, showStatus } from "../../kit";
+import { authenticate } from "../../session/authenticate";
 import { saveOriginals } from "../../session/library";
 
+/** The way out. It always asks who is there, so the question tells nothing of what is protected. */
 export async function saveWholeVault(vault: OpenVault): Promise<void> {
-  const idsIn = async (section: "photos" | "documents") =>
-    itemIdsIn(
-      vault,
-      (await vault.albums.list(section)).map(({ id }) => id),
-    );
-  const [photos, documents] = await Promise.all([idsIn("photos"), idsIn("documents")]);
-  await saveOriginals(vault, [...photos, ...documents], documents.length > 0 ? "files" : undefined);
+  const albumIdsOf = async (section: Section) =>
+    (await vault.albums.list(section)).map(({ id }) => id);
+  const photos = await itemIdsIn(vault, await albumIdsOf("photos"));
+  const papers = await itemIdsIn(vault, [...(await albumIdsOf("documents")), ...protectedAlbumIds]);
+  const ids = [...photos, ...papers];
+  if (ids.length === 0) return showStatus(i18n.t("save.nothing", { ns: "vault" }));
+  if (!(await authenticate(i18n.t("save.everythingNote", { ns: "vault" })))) return;
+  await saveOriginals(vault, ids, papers.length > 0 ? "files" : undefined);
 }

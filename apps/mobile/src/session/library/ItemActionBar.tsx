@@ -1,22 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 
+import { isProtected } from "@photo-vault/vault";
 import type { ItemRow } from "@photo-vault/vault";
 
 import { ActionBar, useTranslation } from "../../kit";
 import type { BarItem } from "../../kit";
+import { authenticate } from "../authenticate";
 import { useVault } from "../engine";
 import { itemActions } from "./item-actions";
-import type { ItemContext } from "./item-actions";
+import type { ItemAction, ItemContext } from "./item-actions";
 import { applicable, showMenu } from "./menu";
 
 const ON_BAR = 4;
+
+/** Guards every entry of the table here, so that a new one cannot forget to. */
+const guarded = (action: ItemAction): ItemAction => ({
+  ...action,
+  run: async (context) => {
+    const needsOwner =
+      !action.staysProtected && context.rows.some((row) => isProtected(row.albumId));
+    return needsOwner && !(await authenticate()) ? false : action.run(context);
+  },
+});
 
 /** `onDone` is called once an action has run to its end. */
 export function ItemActionBar({ rows, onDone }: { rows: readonly ItemRow[]; onDone?: () => void }) {
   const { t } = useTranslation();
   const context: ItemContext = { vault: useVault(), navigation: useNavigation(), rows };
-  const entries = applicable(itemActions, context);
+  const entries = applicable(itemActions, context).map(guarded);
   const disabled = rows.length === 0;
   const finishing = (run: (given: ItemContext) => unknown) => async () => {
     if ((await run(context)) !== false) onDone?.();

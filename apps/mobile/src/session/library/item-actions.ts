@@ -25,6 +25,11 @@ export interface ItemContext {
   rows: readonly ItemRow[];
 }
 
+export interface ItemAction extends MenuEntry<ItemContext> {
+  /** A protected item stays so. Any other action on one asks for the second authentication. */
+  staysProtected?: boolean;
+}
+
 const t = i18n.getFixedT(null, "vault");
 
 const idsOf = (rows: readonly ItemRow[]) => rows.map(({ id }) => id);
@@ -54,7 +59,7 @@ async function move({ vault, rows }: ItemContext) {
  * What can be done with items, in the viewer and in a selection. The first four that apply are on
  * the bar and the rest under More. An entry that answers `false` keeps the selection.
  */
-export const itemActions: MenuEntry<ItemContext>[] = [
+export const itemActions: ItemAction[] = [
   {
     icon: Share,
     testID: "action-share",
@@ -64,6 +69,7 @@ export const itemActions: MenuEntry<ItemContext>[] = [
   {
     icon: Heart,
     testID: "action-favourite",
+    staysProtected: true,
     label: (context) => t(allFavourite(context) ? "unfavourite" : "favourite"),
     selected: allFavourite,
     run: (context) =>
@@ -85,6 +91,7 @@ export const itemActions: MenuEntry<ItemContext>[] = [
   {
     icon: Trash2,
     testID: "action-delete",
+    staysProtected: true,
     label: () => i18n.t("delete"),
     run: async ({ vault, rows }) => {
       const ids = idsOf(rows);
