@@ -1,5 +1,10 @@
+import { mkdirSync } from "node:fs";
+
 import { presets, reactNative } from "vitest-native";
 import { defineConfig } from "vitest/config";
+
+// Without this folder vitest-native shares one cache, with absolute paths, among all checkouts.
+mkdirSync(new URL("apps/mobile/node_modules", import.meta.url), { recursive: true });
 
 // Generous, so that a busy machine fails no test.
 const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
@@ -30,6 +35,9 @@ const screensOn = (platform: "ios" | "android") => ({
   test: {
     ...patience,
     name: platform,
+    // Loaded later, with a cold cache, vitest-native would try to compile the preset with itself.
+    execArgv: ["--require", "@react-native/babel-preset"],
+    env: { SCREEN_TEST_PLATFORM: platform },
     include: ["src/**/*.test.tsx"],
     setupFiles: ["src/testing/native-doubles.tsx"],
   },

@@ -4,7 +4,7 @@ import { onTestFinished } from "vitest";
 import { getEngine, startEngine } from "../session/engine";
 import { App } from "../shell/App";
 
-export { phone } from "./phone";
+export { phone, sensors } from "./phone";
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -1,10 +1,72 @@
-import { vi } from "vitest";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 
-vi.mock("expo-localization", () => ({
-  getLocales: () => [{ languageCode: "en", languageTag: "en-GB" }],
-}));
+import { afterAll, vi } from "vitest";
 
-vi.mock("../device/ports", async () => {
-  const { phone } = await import("./phone");
-  return { openPorts: async () => phone.ports };
-});
+import { Handset, libraryDoubles, nativeModuleDouble } from "@photo-vault/test-kit/expo";
+
+import { phone, platform, sensors } from "./phone";
+
+const folder = mkdtempSync(join(tmpdir(), "screens-"));
+afterAll(() => rmSync(folder, { recursive: true, force: true }));
+
+const handset = new Handset(platform, folder);
+const View = "View";
+const done = () => vi.fn(async () => {});
+const subscription = () => ({ remove: () => {} });
+const refused = async () => ({ granted: false, status: "denied" });
+
+// React Native itself is real here, and the presets have the other two.
+const {
+  "react-native": _real,
+  "@react-native-async-storage/async-storage": _storage,
+  "expo-constants": _constants,
+  ...adapterLibraries
+} = libraryDoubles(handset, sensors);
+
+/** Each library that needs a native runtime. The ports are the simulated phone's. */
+const doubles: Record<string, object> = {
+  ...adapterLibraries,
+  "../device/ports": { openPorts: async () => phone.ports },
+  "@react-native-community/datetimepicker": { default: View },
+  "@react-native-community/slider": { default: View },
+  expo: {
+    requireOptionalNativeModule: () => ({
+      ...nativeModuleDouble(handset),
+      addListener: subscription,
+      isScreenRecorded: async () => false,
+    }),
+  },
+  "expo-alternate-app-icons": { getAppIconName: () => null, setAlternateAppIcon: done() },
+  "expo-blur": { BlurView: View },
+  "expo-camera": {
+    Camera: { getCameraPermissionsAsync: refused, requestCameraPermissionsAsync: refused },
+    CameraView: View,
+  },
+  "expo-haptics": { selectionAsync: done() },
+  "expo-image": { Image: View },
+  "expo-keep-awake": { activateKeepAwakeAsync: done(), deactivateKeepAwake: done() },
+  "expo-localization": { getLocales: () => [{ languageCode: "en", languageTag: "en-GB" }] },
+  "expo-notifications": {
+    SchedulableTriggerInputTypes: {},
+    setNotificationHandler: () => {},
+    getPermissionsAsync: refused,
+    getAllScheduledNotificationsAsync: async () => [],
+  },
+  "expo-print": { printToFileAsync: done() },
+  "expo-screen-capture": {
+    preventScreenCaptureAsync: done(),
+    allowScreenCaptureAsync: done(),
+    enableAppSwitcherProtectionAsync: done(),
+  },
+  "expo-sensors": {
+    ...adapterLibraries["expo-sensors"],
+    Magnetometer: { setUpdateInterval: () => {}, addListener: subscription },
+  },
+  "expo-share-intent": { ShareIntentModule: null, getShareExtensionKey: () => "" },
+  "expo-video": { VideoView: View, useVideoPlayer: () => ({ addListener: subscription }) },
+  "react-native-pdf-renderer": { default: View },
+};
+
+for (const [name, double] of Object.entries(doubles)) vi.doMock(name, () => double);

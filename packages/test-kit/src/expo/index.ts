@@ -11,6 +11,7 @@ import type { SensorsDouble } from "./sensors.ts";
 
 export { bytesAt, leaveFile } from "./file-system.ts";
 export { Handset } from "./handset.ts";
+export { nativeModuleDouble } from "./native-module.ts";
 export { SensorsDouble } from "./sensors.ts";
 
 const THIS_DEVICE_ONLY = 6;

@@ -31,7 +31,7 @@ export class SensorsDouble {
   #uptime = 60_000;
   #bootTime = Date.UTC(2030, 0);
 
-  constructor(handset: Handset) {
+  constructor(handset: Pick<Handset, "ios">) {
     this.#ios = handset.ios;
   }
 

@@ -3,15 +3,9 @@ import { Platform } from "react-native";
 import { expect, test, vi } from "vitest";
 
 import { motion } from "../../device/motion";
-import { enterPin, phone, renderVault, tap } from "../../testing/app";
+import { enterPin, phone, renderVault, sensors, tap } from "../../testing/app";
 
 // From the library's raw readings, in this platform's own signs, through to the Lock screen.
-const sensors = await vi.hoisted(async () => {
-  const { Platform } = await import("react-native");
-  const { SensorsDouble } = await import("@photo-vault/test-kit/expo");
-  return new SensorsDouble({ ios: Platform.OS === "ios" });
-});
-vi.mock("expo-sensors", () => ({ ...sensors }));
 phone.ports.motion = motion;
 
 const rest = (pose, ms) => act(() => sensors.rest(pose, ms));
