@@ -51,7 +51,7 @@ test("someone new under a known username waits until the user accepts them", asy
   const { server, ada, bob } = await friends();
   await ada.say(bob, "Hello");
   await settle(ada, bob);
-  await deleteAccount(bob.device.engine.link, accountOf("bob"));
+  await deleteAccount(bob.device.engine.link, accountOf("bob").password);
   const newcomer = await withChat(await Device.signUp(server, "bob"));
   await newcomer.chat.contacts.add("ada");
   await newcomer.say(ada, "It's me");

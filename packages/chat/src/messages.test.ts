@@ -86,7 +86,7 @@ test("lost requests, lost answers and kills neither lose, double nor reorder", a
   const { ada, bob } = await friends();
   const said = [];
   const mishaps = fc.constantFrom("none", "request", "answer", "kill");
-  for (const mishap of fc.sample(mishaps, { seed: 7, numRuns: 16 })) {
+  for (const mishap of await fc.sample(mishaps, { seed: 7, numRuns: 16 })) {
     const { sockets } = ada.phone.network;
     const struck = Promise.withResolvers();
     sockets.intercept = async (event, forward) => {
