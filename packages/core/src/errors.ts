@@ -41,6 +41,7 @@ export const errorCodes = [
   "noPurchases",
   "notAContactCode",
   "notFound",
+  "notYourPassword",
   "nothingForPdf",
   "offline",
   "oneTimeOnly",

@@ -4,6 +4,7 @@ export * from "./account/live.ts";
 export * from "./account/passwords.ts";
 export * from "./account/server-link.ts";
 export * from "./account/sign-in.ts";
+export { countUnsynced } from "./account/unsynced.ts";
 export type * from "./cloud/cloud.ts";
 export * from "./library/model.ts";
 export type * from "./ports/index.ts";

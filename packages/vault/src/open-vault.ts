@@ -1,3 +1,4 @@
+import { reportUnsynced } from "./account/unsynced.ts";
 import type { Cloud } from "./cloud/cloud.ts";
 import { openCloud } from "./cloud/open-cloud.ts";
 import { Imports } from "./import/imports.ts";
@@ -25,6 +26,7 @@ export async function openVault(session: Session): Promise<OpenVault> {
   // A full disk must not keep the vault shut. Both are tried again at the next unlock.
   void Promise.allSettled([library.trash.purgeExpired(), imports.resume()]);
   const cloud = session.account && (await openCloud(library, session.account));
+  if (session.account) reportUnsynced(library, session.account);
   const removal = new Removal(library, cloud);
   void removal.resume();
   const people = session.account && new People(library, session.account);

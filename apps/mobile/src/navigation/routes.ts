@@ -20,6 +20,12 @@ export type Routes = {
   Folder: { albumId: string };
   Document: { itemId: string };
   ShareIn: undefined;
+  Account: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  Devices: undefined;
+  Plan: undefined;
+  RecoveryKey: undefined;
   Import: { albumId: string };
   ImportProgress: undefined;
   Originals: undefined;

@@ -1,12 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 import { signInForm, signUpForm } from "@photo-vault/core";
 import type { SignInForm, SignUpForm } from "@photo-vault/core";
 
-import { useTranslation } from "../kit";
-import { FormField, FormPage, submitter } from "./FormPage";
+import { Button, useTranslation } from "../kit";
+import { emailInput, FormField, FormPage, submitter } from "./FormPage";
+import { ResetPasswordPage } from "./ResetPasswordPage";
 import { ServerRow } from "./ServerRow";
 
 interface PageProps<Values> {
@@ -16,8 +18,6 @@ interface PageProps<Values> {
   /** Shown under the fields. */
   children?: ReactNode;
 }
-
-const emailInput = { inputMode: "email", autoComplete: "email", enterKeyHint: "next" } as const;
 
 export function SignUpPage({ body, onSubmit, onBack, children }: PageProps<SignUpForm>) {
   const { t } = useTranslation("welcome");
@@ -75,6 +75,13 @@ export function SignInPage(props: PageProps<SignInForm> & { title?: string }) {
     defaultValues: { email: "", password: "" },
   });
   const submit = submitter(form, props.onSubmit, { wrongPassword: "password" });
+  const [forgot, setForgot] = useState(false);
+  if (forgot) {
+    const back = () => setForgot(false);
+    return (
+      <ResetPasswordPage email={form.getValues("email")} onReset={props.onSubmit} onBack={back} />
+    );
+  }
   return (
     <FormPage
       title={props.title ?? t("signIn")}
@@ -102,6 +109,12 @@ export function SignInPage(props: PageProps<SignInForm> & { title?: string }) {
       />
       <ServerRow />
       {props.children}
+      <Button
+        kind="plain"
+        label={t("reset.link", { ns: "account" })}
+        testID="forgot-password"
+        onPress={() => setForgot(true)}
+      />
     </FormPage>
   );
 }

@@ -7,6 +7,12 @@ import type { ErrorCode } from "@photo-vault/core";
 
 import { Banner, Button, Field, Screen, Text, useKeys, useTranslation } from "../kit";
 
+export const emailInput = {
+  inputMode: "email",
+  autoComplete: "email",
+  enterKeyHint: "next",
+} as const;
+
 type FormFieldProps<Values extends FieldValues> = ComponentProps<typeof Field> & {
   control: Control<Values>;
   name: Path<Values>;
@@ -54,6 +60,7 @@ interface FormPageProps {
   title: string;
   body?: string;
   action: string;
+  danger?: boolean;
   state: { isSubmitting: boolean; errors: { root?: { message?: string } } };
   onSubmit: () => void;
   onBack: () => void;
@@ -64,6 +71,7 @@ export function FormPage({
   title,
   body,
   action,
+  danger,
   state,
   onSubmit,
   onBack,
@@ -76,7 +84,7 @@ export function FormPage({
     <>
       {refusal && <Banner tone="danger" text={t(refusal)} testID="form-error" />}
       <Button
-        kind="primary"
+        kind={danger ? "danger" : "primary"}
         label={action}
         testID="submit"
         busy={state.isSubmitting}

@@ -4,6 +4,12 @@ import type { ComponentType } from "react";
 import { DocumentScreen } from "../features/documents/DocumentScreen";
 import { DocumentsScreen } from "../features/documents/DocumentsScreen";
 import { FolderScreen } from "../features/documents/FolderScreen";
+import { AccountScreen } from "../features/account/AccountScreen";
+import { ChangePasswordScreen } from "../features/account/ChangePasswordScreen";
+import { DeleteAccountScreen } from "../features/account/DeleteAccountScreen";
+import { DevicesScreen } from "../features/account/DevicesScreen";
+import { PlanScreen } from "../features/account/PlanScreen";
+import { RecoveryKeyScreen } from "../features/account/RecoveryKeyScreen";
 import { ImportProgressScreen } from "../features/import/ImportProgressScreen";
 import { ImportScreen } from "../features/import/ImportScreen";
 import { OriginalsScreen } from "../features/import/OriginalsScreen";
@@ -30,6 +36,12 @@ interface StackScreen<Name extends StackRoute> {
 }
 
 export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
+  Account: { load: () => AccountScreen },
+  ChangePassword: { load: () => ChangePasswordScreen },
+  DeleteAccount: { load: () => DeleteAccountScreen },
+  Devices: { load: () => DevicesScreen },
+  Plan: { load: () => PlanScreen },
+  RecoveryKey: { load: () => RecoveryKeyScreen },
   Album: { load: () => AlbumScreen },
   // The back swipe would take the viewer's own swipes.
   Viewer: { load: () => ViewerScreen, options: { animation: "fade", gestureEnabled: false } },

@@ -146,13 +146,13 @@ export const passwordRoutes = {
     path: "/api/password/start-reset",
     access: "public",
     input: recoveryClaim,
-    reply: z.object({ userId: idSchema, wrappedKey: boxSchema }),
+    reply: z.object({ wrappedKey: boxSchema }),
   }),
   reset: route({
     path: "/api/password/reset",
     access: "public",
-    input: recoveryClaim.extend({ next: newPassword, device: newDevice }),
-    reply: entrySchema,
+    input: recoveryClaim.extend({ next: newPassword }),
+    reply: nothing,
   }),
 };
 

@@ -6,7 +6,6 @@ import type { Db } from "../db/schema.ts";
 import type { Router } from "../http/router.ts";
 import { throttle } from "../http/throttle.ts";
 import { digest, isSame } from "../secrets.ts";
-import { enter } from "./routes.ts";
 import { findUser, lockUser, passwordColumns, recoveryColumns } from "./users.ts";
 
 /** Runs `work` in a transaction, for a signed-in caller who has also shown the password. */
@@ -19,13 +18,13 @@ export async function withPassword<Result>(
   await throttle(context, "password", userId);
   return context.db.transaction().execute(async (transaction) => {
     const user = await lockUser(transaction, userId);
-    if (!isSame(digest(proof), user.password_hash)) throw new AppError("wrongPassword");
+    if (!isSame(digest(proof), user.password_hash)) throw new AppError("notYourPassword");
     return work(transaction);
   });
 }
 
 /** Every other device must sign in again. It keeps its data. Returns their ids. */
-async function setPassword(transaction: Db, userId: string, next: NewPassword, deviceId: string) {
+async function setPassword(transaction: Db, userId: string, next: NewPassword, deviceId = "") {
   const user = transaction.updateTable("users").where("id", "=", userId);
   await user.set(passwordColumns(next)).execute();
   const others = await transaction
@@ -76,21 +75,15 @@ export function servePasswords(router: Router, context: Context): void {
   router.open(passwordRoutes.startReset, async ({ email, proof }, address) => {
     await throttle(context, "signIn", address);
     const user = await recoverableUser(db, email, proof);
-    return { userId: user.id, wrappedKey: user.recovery_wrap };
+    return { wrappedKey: user.recovery_wrap };
   });
 
-  router.open(passwordRoutes.reset, async ({ email, proof, next, device }, address) => {
+  router.open(passwordRoutes.reset, async ({ email, proof, next }, address) => {
     await throttle(context, "signIn", address);
-    const { entry, others } = await db.transaction().execute(async (transaction) => {
+    const deviceIds = await db.transaction().execute(async (transaction) => {
       const user = await recoverableUser(transaction, email, proof);
-      const changed = { ...user, ...passwordColumns(next) };
-      const entered = await enter(context, transaction, changed, device);
-      return {
-        entry: entered,
-        others: await setPassword(transaction, user.id, next, entered.deviceId),
-      };
+      return setPassword(transaction, user.id, next);
     });
-    hub.drop([entry.deviceId, ...others]);
-    return entry;
+    hub.drop(deviceIds);
   });
 }

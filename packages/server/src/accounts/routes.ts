@@ -17,12 +17,7 @@ import {
 } from "./users.ts";
 import type { User } from "./users.ts";
 
-export async function enter(
-  context: Context,
-  db: Db,
-  user: User,
-  device: NewDevice,
-): Promise<Entry> {
+async function enter(context: Context, db: Db, user: User, device: NewDevice): Promise<Entry> {
   if (user.suspended) throw new AppError("suspended");
   const admitted = await admitDevice(context, db, user.id, device);
   return { profile: profileOf(user), wrappedKey: user.password_wrap, ...admitted };

@@ -16,6 +16,7 @@ const statuses: Partial<Record<ErrorCode, number>> = {
   signInNeeded: 401,
   videoNeedsPlan: 402,
   forbidden: 403,
+  notYourPassword: 403,
   suspended: 403,
   wrongPassword: 403,
   wrongRecoveryKey: 403,

@@ -1,6 +1,5 @@
 import {
   accountRoutes,
-  AppError,
   changePasswordForm,
   codeOf,
   fromBase64,
@@ -14,8 +13,6 @@ import type { ChangePasswordForm, ResetPasswordForm, SecretKey } from "@photo-va
 
 import { makePassword, makeRecovery, UNSAVED_RECOVERY_CONTEXT } from "./credentials.ts";
 import type { ServerLink } from "./server-link.ts";
-import { thisDevice } from "./sign-in.ts";
-import type { SignedIn } from "./sign-in.ts";
 
 async function proofOf(link: ServerLink, password: string): Promise<string> {
   const { stretch } = await link.call(accountRoutes.me, {});
@@ -31,23 +28,16 @@ export async function changePassword(link: ServerLink, key: SecretKey, form: Cha
   });
 }
 
-/** Signs in with the recovery key and sets a new password. `ownerId` is as for `signIn`. */
-export async function resetPassword(
-  link: ServerLink,
-  form: ResetPasswordForm,
-  ownerId?: string,
-): Promise<SignedIn> {
+/** Sets a new password with the recovery key. Every device must then sign in with it. */
+export async function resetPassword(link: ServerLink, form: ResetPasswordForm): Promise<void> {
   const { email, recoveryKey, newPassword } = parseInput(resetPasswordForm, form);
   const { crypto } = link.ports;
   const { proof, unwrap } = recoveryCredential(crypto, recoveryKey);
-  const { userId, wrappedKey } = await link.call(passwordRoutes.startReset, { email, proof });
-  if (ownerId !== undefined && userId !== ownerId) throw new AppError("wrongAccount");
-  const key = await unwrap(wrappedKey);
-  const next = await makePassword(crypto, key, newPassword);
-  const device = thisDevice(link);
-  const entry = await link.call(passwordRoutes.reset, { email, proof, next, device });
-  await link.adopt(entry.deviceId, entry.tokens);
-  return { profile: entry.profile, key };
+  const key = await unwrap(
+    (await link.call(passwordRoutes.startReset, { email, proof })).wrappedKey,
+  );
+  const next = await makePassword(crypto, key, newPassword).finally(() => key.destroy());
+  await link.call(passwordRoutes.reset, { email, proof, next });
 }
 
 /** Null once the user has saved it: nobody can show it after that. */

@@ -21,7 +21,7 @@ export interface SignedIn {
   key: SecretKey;
 }
 
-export function thisDevice(link: ServerLink): NewDevice {
+function thisDevice(link: ServerLink): NewDevice {
   const { name, platform } = link.ports.device;
   const shortName = Array.from(name.replace(/\p{Cc}/gu, " ")).slice(0, 100);
   return { name: shortName.join(""), platform, formerToken: link.formerToken() };
@@ -67,9 +67,12 @@ export async function signIn(
   return { profile: entry.profile, key };
 }
 
-/** Asks whether this device is still signed in. The answer lands in `link.status`; it never throws. */
-export async function checkIn(link: ServerLink): Promise<void> {
-  await link.call(deviceRoutes.checkIn, {}).catch(() => {});
+/** Whether the server still takes this device. A refusal's cause lands in `link.status`. */
+export function checkIn(link: ServerLink): Promise<boolean> {
+  return link.call(deviceRoutes.checkIn, {}).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Works offline too. The server then lists this device until another one signs it out. */

@@ -71,7 +71,7 @@ export function KeptCard({ group }: { group: KeptGroup }) {
     retry: remove,
     allow: remove,
     reimport,
-    plan: () => navigation.navigate("Tabs", { screen: "Settings" }),
+    plan: () => navigation.navigate("Plan"),
     trash: () => navigation.navigate("Trash"),
   };
 

@@ -1,6 +1,8 @@
+import { space } from "@photo-vault/design";
 import type { KeptGroup } from "@photo-vault/vault";
 
 import { Button, Text, useTranslation } from "../../kit";
+import { RecoveryKeyOffer } from "../../session/RecoveryKeyOffer";
 import { Card } from "./Card";
 import { useRemovalTerms } from "./use-removal-terms";
 
@@ -31,6 +33,7 @@ export function RemovalQuestion(props: {
       </Text>
       <Text>{amount}</Text>
       <Text tone="secondary">{terms.join(" ")}</Text>
+      <RecoveryKeyOffer style={{ marginTop: space.sm }} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { Rows, Screen, useTranslation } from "../../kit";
 import { useSession } from "../../session/engine";
 import { SignInBanner } from "../../session/SignInBanner";
+import { AccountRows } from "./AccountRows";
 import { LanguageRow, ThemeRow } from "./AppearanceRows";
 import { DemoRows } from "./DemoRows";
 import { PrivacyRows } from "./PrivacyRows";
@@ -24,6 +25,7 @@ export function SettingsScreen() {
     <Screen title={t("title")} testID="settings-screen">
       <SignInBanner />
       <DemoRows />
+      <AccountRows />
       <PrivacyRows />
       <Rows title={t("appearance")}>
         <ThemeRow />

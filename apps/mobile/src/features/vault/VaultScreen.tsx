@@ -12,6 +12,7 @@ import { ImportBanner } from "../../session/ImportBanner";
 import { applicable, isShown, SyncBanner, useAlbums, useLibrary } from "../../session/library";
 import { MotionBanner } from "../../session/MotionBanner";
 import { SignInBanner } from "../../session/SignInBanner";
+import { RecoveryKeyOffer } from "../../session/RecoveryKeyOffer";
 import { AlbumGrid } from "./AlbumGrid";
 import type { Filter } from "./filters";
 import { AddButton, StealthButton } from "./HeaderButtons";
@@ -82,6 +83,7 @@ export function VaultScreen() {
       <ImportBanner />
       <SignInBanner style={styles.banner} />
       <MotionBanner style={styles.banner} />
+      <RecoveryKeyOffer style={styles.banner} />
       {albums && <SyncBanners albumIds={albums.map(({ id }) => id)} />}
       {isEmpty && (
         <Empty hero title={t("noAlbums")} body={t("noAlbumsHelp")} action={startImport} />

@@ -28,7 +28,7 @@ export function SyncBanner({ trouble, count }: { trouble: SyncTrouble; count: nu
           ? { label: t("common:retry"), onPress: () => cloud.sync() }
           : {
               label: t("upgrade"),
-              onPress: () => navigation.navigate("Tabs", { screen: "Settings" }),
+              onPress: () => navigation.navigate("Plan"),
             }
       }
     />

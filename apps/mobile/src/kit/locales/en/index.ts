@@ -1,5 +1,6 @@
 import type { ErrorCode } from "@photo-vault/core";
 
+import account from "./account.json";
 import common from "./common.json";
 import disguise from "./disguise.json";
 import documents from "./documents.json";
@@ -18,6 +19,7 @@ export const en = {
   common,
   shareIn,
   documents,
+  account,
   vault,
   viewer,
   disguise,
