@@ -2,7 +2,7 @@ import { io } from "socket.io-client";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { deviceRoutes } from "@photo-vault/core";
-import { Device, fetchNetwork } from "@photo-vault/test-kit";
+import { Device, httpNetwork } from "@photo-vault/test-kit";
 
 import { clusterSettings } from "./testing/backing.ts";
 import { runCli } from "./testing/process.ts";
@@ -11,7 +11,7 @@ const soon = (check) => vi.waitFor(check, { timeout: 30_000 });
 
 /** What a simulated phone needs to reach one server process. */
 const reach = (url) => ({
-  handle: (request) => fetchNetwork.send({ ...request, url: url + new URL(request.url).pathname }),
+  handle: (request) => httpNetwork.send({ ...request, url: url + new URL(request.url).pathname }),
 });
 
 test.runIf(process.env.VAULT_TEST_CLUSTER)(
