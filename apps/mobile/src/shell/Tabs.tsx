@@ -8,8 +8,8 @@ import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import type { ViewStyle } from "react-native";
 
-import { TabBar, useFocused, useTranslation } from "../kit";
 import { useShareInPrompt } from "../features/share-in/use-share-in-prompt";
+import { TabBar, useFocused, useTranslation } from "../kit";
 import type { TabRoutes } from "../navigation/routes";
 import { useSession } from "../session/engine";
 import { tabScreens } from "./screens";

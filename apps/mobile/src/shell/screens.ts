@@ -1,15 +1,15 @@
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
-import { DocumentScreen } from "../features/documents/DocumentScreen";
-import { DocumentsScreen } from "../features/documents/DocumentsScreen";
-import { FolderScreen } from "../features/documents/FolderScreen";
 import { AccountScreen } from "../features/account/AccountScreen";
 import { ChangePasswordScreen } from "../features/account/ChangePasswordScreen";
 import { DeleteAccountScreen } from "../features/account/DeleteAccountScreen";
 import { DevicesScreen } from "../features/account/DevicesScreen";
 import { PlanScreen } from "../features/account/PlanScreen";
 import { RecoveryKeyScreen } from "../features/account/RecoveryKeyScreen";
+import { DocumentScreen } from "../features/documents/DocumentScreen";
+import { DocumentsScreen } from "../features/documents/DocumentsScreen";
+import { FolderScreen } from "../features/documents/FolderScreen";
 import { ImportProgressScreen } from "../features/import/ImportProgressScreen";
 import { ImportScreen } from "../features/import/ImportScreen";
 import { OriginalsScreen } from "../features/import/OriginalsScreen";

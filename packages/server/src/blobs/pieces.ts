@@ -1,8 +1,10 @@
 import { createHash, subtle } from "node:crypto";
+import { finished, Transform } from "node:stream";
+import type { Readable } from "node:stream";
 
 import type { Selectable } from "kysely";
 
-import { AppError, PIECE_BYTES, pieceCount, toHex } from "@photo-vault/core";
+import { AppError, CHUNK_BYTES, PIECE_BYTES, pieceCount, toHex } from "@photo-vault/core";
 
 import type { Context } from "../context.ts";
 import type { Db, Tables } from "../db/schema.ts";
@@ -35,20 +37,22 @@ export async function storePiece(
   context: Context,
   blob: Blob,
   index: number,
-  body: AsyncIterable<Uint8Array>,
+  body: Readable,
 ): Promise<string> {
   const hash = createHash("sha256");
-  async function* measured() {
-    let left = pieceSize(blob, index);
-    for await (const chunk of body) {
+  let left = pieceSize(blob, index);
+  // A stream, because iterating the body would copy its chunks once more.
+  const measured = new Transform({
+    highWaterMark: CHUNK_BYTES,
+    transform(chunk: Uint8Array, _encoding, done) {
       left -= chunk.length;
-      if (left < 0) break;
       hash.update(chunk);
-      yield chunk;
-    }
-    if (left !== 0) throw new AppError("badRequest");
-  }
-  await context.store.put(pieceKey(blob, index), measured());
+      done(left < 0 ? new AppError("badRequest") : null, chunk);
+    },
+    flush: (done) => done(left > 0 ? new AppError("badRequest") : null),
+  });
+  finished(body, (error) => error && measured.destroy(error));
+  await context.store.put(pieceKey(blob, index), body.pipe(measured));
 
   if (!(await recordPiece(context, blob, index))) {
     await context.store.remove(pieceKey(blob, index));

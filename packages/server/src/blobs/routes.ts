@@ -1,3 +1,5 @@
+import type { Readable } from "node:stream";
+
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
@@ -65,7 +67,7 @@ export function serveBlobs(router: Router, context: Context): void {
     const size = pieceSize(blob, index);
     const { "content-type": type, "content-length": length = size } = request.headers;
     if (type !== RAW || Number(length) !== size) throw new AppError("badRequest");
-    const body = request.body as AsyncIterable<Uint8Array>;
+    const body = request.body as Readable;
     return { sha256: await storePiece(context, blob, index, body) };
   });
 

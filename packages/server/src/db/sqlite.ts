@@ -6,6 +6,8 @@ import type { SqliteStatement } from "kysely";
 
 import type { Db } from "./schema.ts";
 
+const KEPT_STATEMENTS = 200;
+
 /** SQLite can roll a schema change back, so a migration that is killed leaves nothing half made. */
 class AtomicMigrations extends SqliteAdapter {
   override get supportsTransactionalDdl() {
@@ -32,8 +34,15 @@ export function openSqlite(path: string): Db {
       iterate: (values) => statement.iterate(...(values as SQLInputValue[])),
     };
   };
+  const prepared = new Map<string, SqliteStatement>();
   const database = {
-    prepare,
+    prepare(sql: string) {
+      // Lists of ids give endless texts, so the cache starts again once it is full.
+      if (prepared.size >= KEPT_STATEMENTS) prepared.clear();
+      const statement = prepared.get(sql) ?? prepare(sql);
+      prepared.set(sql, statement);
+      return statement;
+    },
     close: () => sqlite.close(),
     get inTransaction() {
       return sqlite.isTransaction;
