@@ -34,6 +34,12 @@ interface ItemTileProps {
   onPress: (row: ItemRow) => void;
 }
 
+/** The role stays "button": with another, a browser makes a new element and drops a held touch. */
+const selectionState = (selected?: boolean) => ({
+  accessibilityState: { selected },
+  "aria-pressed": selected,
+});
+
 function Mark({ icons = [], text }: { icons?: (Glyph | false)[]; text?: string }): ReactNode {
   const styles = useStyles();
   const shown = icons.filter((icon) => icon !== false);
@@ -70,8 +76,7 @@ export const ItemTile = memo(function ItemTile(props: ItemTileProps) {
   return (
     <Tap
       testID="item-tile"
-      role={selecting ? "checkbox" : "button"}
-      aria-checked={selected}
+      {...selectionState(selected)}
       aria-label={label.filter(Boolean).join(", ")}
       onPress={() => onPress(row)}
       style={{ width: edge, height: edge }}

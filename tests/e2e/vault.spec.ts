@@ -1,0 +1,113 @@
+import { sha256Of } from "@photo-vault/test-kit";
+
+import { expect, startDemo, test, unlock } from "./harness/index.ts";
+import { downloaded, fingers, importAndOpen, madePhotos } from "./harness/library.ts";
+
+async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+const sizeOfOriginal = async (device) => (await device.id("viewer-original").boundingBox()).width;
+
+test("hold and drag selects without scrolling; the selection moves, goes and comes back", async ({
+  device,
+}) => {
+  await startDemo(device);
+  await importAndOpen(device, madePhotos(24));
+  const touch = await fingers(device);
+  const tiles = device.id("item-tile");
+  const [second, eighth] = [await centreOf(tiles.nth(1)), await centreOf(tiles.nth(7))];
+
+  await touch.down(second);
+  await expect(device.text("1 selected")).toBeVisible();
+  await touch.move(eighth);
+  await touch.up();
+  await expect(device.text("7 selected")).toBeVisible();
+  expect(await centreOf(tiles.nth(1))).toEqual(second);
+
+  await device.id("action-more").click();
+  await device.id("action-move").click();
+  await device.button("New album").click();
+  await device.id("prompt").fill("   ");
+  await device.page.keyboard.press("Enter");
+  await expect(device.text("A name needs 1 to 60 characters.")).toBeVisible();
+  await device.id("prompt").fill("<b>Ελλάδα</b> 🏖");
+  await device.page.keyboard.press("Enter");
+  await expect(device.text("17 items")).toBeVisible();
+
+  await device.id("select").click();
+  await device.id("select-all").click();
+  await device.id("action-delete").click();
+  await device.button("Undo").click();
+  await expect(device.text("17 items")).toBeVisible();
+
+  const before = await centreOf(tiles.nth(7));
+  await device.page.mouse.move(before.x, before.y);
+  await device.page.mouse.wheel(0, 60);
+  await expect.poll(async () => (await centreOf(tiles.nth(7))).y).toBeLessThan(before.y);
+
+  await device.id("back").click();
+  await expect(device.id("album-tile").last()).toHaveAccessibleName("<b>Ελλάδα</b> 🏖, 7 items");
+});
+
+test("the viewer pages, zooms and saves; stealth and the lock leave no picture", async ({
+  device,
+}) => {
+  const photos = madePhotos(3);
+  const pictures = device.page.locator("img[src^='blob:']");
+  const savedName = async () => {
+    const file = await downloaded(device, () => device.id("viewer-export").click());
+    expect(sha256Of(file.bytes)).toBe(
+      sha256Of(photos.find(({ name }) => name === file.name).bytes),
+    );
+    return file.name;
+  };
+  await startDemo(device);
+  await importAndOpen(device, photos);
+  await device.id("item-tile").first().click();
+  await expect(device.id("viewer-original")).toBeVisible();
+  const first = await savedName();
+
+  await device.page.keyboard.press("ArrowRight");
+  const second = await savedName();
+  const touch = await fingers(device);
+  await touch.down({ x: 340, y: 400 });
+  await touch.move({ x: 40, y: 400 });
+  await touch.up();
+  expect(new Set([first, second, await savedName()]).size).toBe(3);
+
+  await touch.down({ x: 170, y: 400 }, { x: 220, y: 400 });
+  await touch.move({ x: 60, y: 400 }, { x: 330, y: 400 });
+  await touch.up();
+  await expect.poll(() => sizeOfOriginal(device)).toBeGreaterThan(600);
+  await device.page.keyboard.press("ArrowLeft");
+  await expect.poll(() => sizeOfOriginal(device)).toBeCloseTo(390, 0);
+
+  await device.id("action-favourite").click();
+  await device.id("viewer-details").click();
+  await expect(device.id("details")).toContainText(second);
+  await device.page.keyboard.press("Escape");
+  await expect(device.id("details")).toBeHidden();
+  await device.page.keyboard.press("Escape");
+  await device.id("filter-favourites").click();
+  await expect(device.id("item-tile")).toHaveCount(1);
+
+  const address = await pictures.last().getAttribute("src");
+  await device.id("stealth").click();
+  await expect(pictures).toHaveCount(0);
+  await device.setMotion({ z: -1 });
+  await expect(device.id("lock-screen")).toBeVisible();
+  await device.setMotion({ z: 1 });
+  const opens = (src) =>
+    Object.assign(new Image(), { src })
+      .decode()
+      .then(
+        () => true,
+        () => false,
+      );
+  expect(await device.page.evaluate(opens, address)).toBe(false);
+  await unlock(device);
+  await expect(device.id("album-tile")).toBeVisible();
+  await expect(pictures).toHaveCount(0);
+});
