@@ -18,3 +18,4 @@ export * from "./wire/plans.ts";
 export * from "./wire/records.ts";
 export * from "./wire/reports.ts";
 export * from "./wire/route.ts";
+export * from "./wire/sharing.ts";

@@ -13,5 +13,8 @@ export const limits = {
   jsonBytes: MB,
   pdfPages: 150,
   previewPixels: 250_000_000,
+  sharedAlbums: 200,
+  sharedAlbumGuests: 50,
+  sharedAlbumItems: 10_000,
   trashDays: 30,
 } as const;

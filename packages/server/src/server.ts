@@ -24,6 +24,7 @@ import type { Listener } from "./live/sockets.ts";
 import { logFault } from "./log.ts";
 import { serveReports } from "./moderation/routes.ts";
 import { loadSecret } from "./secrets.ts";
+import { serveSharing } from "./sharing/routes.ts";
 import { openStorage } from "./storage.ts";
 import type { StorageOptions } from "./storage.ts";
 import { serveSync } from "./sync/routes.ts";
@@ -41,6 +42,7 @@ const areas = [
   serveSync,
   serveChat,
   serveReports,
+  serveSharing,
   serveSockets,
 ];
 

@@ -8,6 +8,8 @@ import type { Library } from "./library/library.ts";
 import { People } from "./people/people.ts";
 import { Removal } from "./removal/removal.ts";
 import type { Session } from "./session.ts";
+import { openSharing } from "./sharing/sharing.ts";
+import type { Sharing } from "./sharing/sharing.ts";
 
 /** All that an unlocked vault offers. It stops working when its signal aborts. */
 export interface OpenVault extends Library {
@@ -16,6 +18,7 @@ export interface OpenVault extends Library {
   /** Only an account vault has one. */
   cloud?: Cloud;
   people?: People;
+  sharing?: Sharing;
 }
 
 export async function openVault(session: Session): Promise<OpenVault> {
@@ -30,5 +33,10 @@ export async function openVault(session: Session): Promise<OpenVault> {
   const removal = new Removal(library, cloud);
   void removal.resume();
   const people = session.account && new People(library, session.account);
-  return { ...library, imports, removal, cloud, people };
+  const sharing =
+    session.account &&
+    cloud &&
+    people &&
+    openSharing({ ...library, ...session.account, cloud, people }, session.account.live, imports);
+  return { ...library, imports, removal, cloud, people, sharing };
 }

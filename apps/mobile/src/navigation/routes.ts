@@ -17,6 +17,9 @@ export type Routes = {
   /** With a query, swiping goes through its items. */
   Viewer: { itemId: string; query?: ItemQuery };
   Trash: undefined;
+  SharedAlbums: undefined;
+  SharedAlbum: { shareId: string };
+  SharedViewer: { shareId: string; itemId: string };
   Folder: { albumId: string };
   Document: { itemId: string };
   ShareIn: undefined;

@@ -19,9 +19,12 @@ import { SecurityScreen } from "../features/lock/security/SecurityScreen";
 import { SelfCheckScreen } from "../features/settings/SelfCheckScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { ShareInScreen } from "../features/share-in/ShareInScreen";
+import { SharedAlbumScreen } from "../features/sharing/SharedAlbumScreen";
+import { SharedAlbumsScreen } from "../features/sharing/SharedAlbumsScreen";
 import { AlbumScreen } from "../features/vault/AlbumScreen";
 import { TrashScreen } from "../features/vault/TrashScreen";
 import { VaultScreen } from "../features/vault/VaultScreen";
+import { SharedViewerScreen } from "../features/viewer/SharedViewerScreen";
 import { ViewerScreen } from "../features/viewer/ViewerScreen";
 import { LeaveDemoScreen } from "../features/welcome/LeaveDemoScreen";
 import { SignInAgainScreen } from "../features/welcome/SignInAgainScreen";
@@ -51,6 +54,12 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
   Import: { load: () => ImportScreen },
   ImportProgress: { load: () => ImportProgressScreen },
   Originals: { load: () => OriginalsScreen },
+  SharedAlbums: { load: () => SharedAlbumsScreen },
+  SharedAlbum: { load: () => SharedAlbumScreen },
+  SharedViewer: {
+    load: () => SharedViewerScreen,
+    options: { animation: "fade", gestureEnabled: false },
+  },
   Trash: { load: () => TrashScreen },
   Security: { load: () => SecurityScreen },
   ChoosePin: { load: () => ChoosePinScreen },

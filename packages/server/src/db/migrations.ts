@@ -7,6 +7,7 @@ import { blobMigrations } from "../blobs/tables.ts";
 import { chatMigrations } from "../chat/tables.ts";
 import { socketMigrations } from "../live/tables.ts";
 import { moderationMigrations } from "../moderation/tables.ts";
+import { sharingMigrations } from "../sharing/tables.ts";
 import { syncMigrations } from "../sync/tables.ts";
 import type { Db } from "./schema.ts";
 
@@ -20,6 +21,7 @@ const migrations = {
   ...chatMigrations,
   ...moderationMigrations,
   ...socketMigrations,
+  ...sharingMigrations,
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -6,6 +6,7 @@ import type { BillingTables } from "../billing/tables.ts";
 import type { BlobTables } from "../blobs/tables.ts";
 import type { ChatTables } from "../chat/tables.ts";
 import type { ModerationTables } from "../moderation/tables.ts";
+import type { SharingTables } from "../sharing/tables.ts";
 import type { SyncTables } from "../sync/tables.ts";
 
 /** One schema for SQLite and PostgreSQL: text ids, epoch milliseconds in bigint, 0/1 flags. */
@@ -15,6 +16,7 @@ export interface Tables
     BlobTables,
     ChatTables,
     ModerationTables,
+    SharingTables,
     SyncTables,
     BlockTables,
     BillingTables {}

@@ -19,6 +19,8 @@ export interface Cloud {
   status: StoreApi<CloudStatus>;
   /** Sends all that waits, failed items too, and takes in what changed. Resolves when no more can be done now. */
   sync(): Promise<void>;
+  /** Takes in what the other devices changed, and throws if it cannot. */
+  pull(): Promise<void>;
   /** Sends again every piece and the record of items whose server copy is lost or damaged. */
   resend(itemIds: readonly string[]): Promise<void>;
   /** Brings the item's originals to this device and checks their hashes. Throws `offline` or `damaged`. */

@@ -106,6 +106,7 @@ export async function openCloud(
   return {
     status: line.status,
     sync,
+    pull: () => followFeed(library, line),
     resend,
     download(item) {
       downloads.opened.add(item.id);

@@ -4,12 +4,13 @@ import type { Session } from "../session.ts";
 import { LIST, listOf } from "../storage/sql.ts";
 import { ancestorsOf, familyOf, settleParents } from "./album-tree.ts";
 import { builtInAlbums } from "./model.ts";
-import type { Album, Item, Section, SyncState } from "./model.ts";
+import type { Album, AlbumShare, Item, Section, SyncState } from "./model.ts";
 import type { Records } from "./records.ts";
 
 export interface AlbumSummary extends Pick<Album, "id" | "section" | "parentId" | "coverItemId"> {
   /** Null for a built-in album. */
   name: string | null;
+  share: AlbumShare | null;
   /** The album's own items, by state. */
   counts: Partial<Record<SyncState, number>>;
   count: number;
@@ -42,14 +43,15 @@ export class Albums {
     const named = albums
       .filter((album) => album.section === section && shown.has(album.id))
       .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
-    return [{ id: homes[section], name: null, coverItemId: null }, ...named].map(
-      ({ id, name, coverItemId }) => {
+    return [{ id: homes[section], name: null, coverItemId: null, share: null }, ...named].map(
+      ({ id, name, coverItemId, share = null }) => {
         const own = counts.get(id) ?? {};
         const count = Object.values(own).reduce((sum, each) => sum + each, 0);
         return {
           id,
           name,
           coverItemId,
+          share,
           section,
           parentId: parents.get(id) ?? null,
           counts: own,

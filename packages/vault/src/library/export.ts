@@ -1,12 +1,9 @@
 import { AppError, codeOf, stopIfAborted } from "@photo-vault/core";
 import type { ByteSource, ErrorCode } from "@photo-vault/core";
 
-import type { Cloud } from "../cloud/cloud.ts";
 import type { PartRole } from "../ports/index.ts";
-import type { Library } from "./library.ts";
+import type { ItemSource } from "./item-source.ts";
 import type { Item, Part } from "./model.ts";
-
-type Vault = Library & { cloud?: Pick<Cloud, "download"> };
 
 export interface OutgoingFile {
   /** The user's own text: adapters make it safe as a file name. */
@@ -20,7 +17,7 @@ export interface OutgoingFile {
 export type Destination = (files: readonly OutgoingFile[], signal: AbortSignal) => Promise<void>;
 
 async function orFromCloud<Result>(
-  vault: Vault,
+  vault: ItemSource,
   item: Item,
   cause: ErrorCode,
   read: () => Promise<Result>,
@@ -35,15 +32,15 @@ async function orFromCloud<Result>(
 }
 
 /** One part's plain bytes, fetched from the cloud first if this device does not hold them. */
-export const openOriginal = (vault: Vault, item: Item, part: Part): Promise<ByteSource> =>
+export const openOriginal = (vault: ItemSource, item: Item, part: Part): Promise<ByteSource> =>
   orFromCloud(vault, item, "notFound", () => vault.items.open(item, part));
 
 /** Damage shows only while reading. `read` then starts again, on the cloud's copy. */
-export const withMending = <Result>(vault: Vault, item: Item, read: () => Promise<Result>) =>
+export const withMending = <Result>(vault: ItemSource, item: Item, read: () => Promise<Result>) =>
   orFromCloud(vault, item, "damaged", read);
 
 /** Every part of the item exactly as it was imported. */
-const originalsOf = (vault: Vault, item: Item): OutgoingFile[] =>
+const originalsOf = (vault: ItemSource, item: Item): OutgoingFile[] =>
   item.parts.map((part) => ({
     name: part.role === "original" ? item.name : part.name,
     mime: part.mime,
@@ -67,7 +64,7 @@ interface ExportResult {
 /** After one of these every further item would fail the same way. */
 const hopeless: ErrorCode[] = ["diskFull", "noPermission"];
 
-async function send(vault: Vault, item: Item, job: ExportJob, signal: AbortSignal) {
+async function send(vault: ItemSource, item: Item, job: ExportJob, signal: AbortSignal) {
   const attempt = async () =>
     job.destination((await job.filesOf?.(item)) ?? originalsOf(vault, item), signal);
   await withMending(vault, item, attempt);
@@ -75,7 +72,7 @@ async function send(vault: Vault, item: Item, job: ExportJob, signal: AbortSigna
 
 /** Saves originals one item at a time. An item fails alone; cancelling or a lock throws. */
 export async function exportItems(
-  vault: Vault,
+  vault: ItemSource,
   ids: readonly string[],
   job: ExportJob,
 ): Promise<ExportResult> {

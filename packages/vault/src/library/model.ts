@@ -53,6 +53,15 @@ export type ItemChange = Partial<
   >
 >;
 
+/** Kept in the album's own record, so that no server can make an album shared. */
+export interface AlbumShare {
+  id: string;
+  /** The newest key that this account has made for it. */
+  epoch: number;
+  /** Whether location and camera data are stripped from the owner's items. */
+  clean: boolean;
+}
+
 export interface Album {
   kind: "album";
   id: string;
@@ -60,6 +69,7 @@ export interface Album {
   parentId: string | null;
   name: string;
   coverItemId: string | null;
+  share?: AlbumShare | null;
   createdAt: number;
   /** A deleted album shows again while it holds anything, so no conflict can hide an item. */
   deletedAt: number | null;

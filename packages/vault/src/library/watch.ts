@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import type { StoreApi } from "zustand/vanilla";
 
+import type { ItemSource } from "./item-source.ts";
 import type { ItemQuery } from "./items.ts";
 import type { Library } from "./library.ts";
 import type { ItemRow } from "./model.ts";
@@ -14,7 +15,7 @@ const MIN_REST_MS = 100;
  * overlap, and each is followed by a rest as long as itself, so an import keeps the database.
  */
 export function followChanges(
-  { records, signal }: Pick<Library, "records" | "signal">,
+  { records, signal }: Pick<ItemSource, "records" | "signal">,
   refresh: (wanted: () => boolean) => Promise<void>,
 ): () => void {
   let stopped = false;

@@ -4,6 +4,7 @@ import { SignInBanner } from "../../session/SignInBanner";
 import { AccountRows } from "./AccountRows";
 import { LanguageRow, ThemeRow } from "./AppearanceRows";
 import { DemoRows } from "./DemoRows";
+import { OffloadRows } from "./OffloadRows";
 import { PrivacyRows } from "./PrivacyRows";
 
 export function SettingsScreen() {
@@ -27,6 +28,7 @@ export function SettingsScreen() {
       <DemoRows />
       <AccountRows />
       <PrivacyRows />
+      <OffloadRows />
       <Rows title={t("appearance")}>
         <ThemeRow />
         <LanguageRow />

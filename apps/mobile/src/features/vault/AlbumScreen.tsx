@@ -5,6 +5,7 @@ import { Empty, errorText, IconButton, Screen, useTranslation } from "../../kit"
 import type { ScreenProps } from "../../navigation/routes";
 import { useVault } from "../../session/engine";
 import { albumName, showMenu, useAlbums } from "../../session/library";
+import { SharedBanner } from "../../session/sharing";
 import { albumMenu } from "./album-menu";
 import { AlbumShelf } from "./AlbumGrid";
 import type { Filter } from "./filters";
@@ -57,7 +58,12 @@ export function AlbumScreen({ route, navigation }: ScreenProps<"Album">) {
           />
         </>
       }
-      header={filter === "all" && children.length > 0 ? <AlbumShelf albums={children} /> : null}
+      header={
+        <>
+          {album.share && <SharedBanner shareId={album.share.id} />}
+          {filter === "all" && children.length > 0 && <AlbumShelf albums={children} />}
+        </>
+      }
       empty={
         album.total === 0 ? (
           <Empty inset title={t("emptyAlbum")} body={t("emptyAlbumHelp")} action={startImport} />

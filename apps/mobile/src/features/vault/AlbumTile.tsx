@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Folder from "lucide-react-native/icons/folder";
+import Users from "lucide-react-native/icons/users";
 import { View } from "react-native";
 
 import { radius, size, space } from "@photo-vault/design";
@@ -13,7 +14,7 @@ import { albumMenu } from "./album-menu";
 
 export function AlbumTile({ album, width }: { album: AlbumOverview; width: number }) {
   const styles = useStyles();
-  const { t } = useTranslation("vault");
+  const { t } = useTranslation(["vault", "sharing"]);
   const vault = useVault();
   const navigation = useNavigation();
   const { data: coverId } = useLibrary([album.coverItemId, ...album.familyIds].join(), (library) =>
@@ -27,7 +28,9 @@ export function AlbumTile({ album, width }: { album: AlbumOverview; width: numbe
   return (
     <Tap
       testID="album-tile"
-      aria-label={[name, count, sync && t(`sync.${sync}`)].filter(Boolean).join(", ")}
+      aria-label={[name, count, album.share && t("sharing:shared"), sync && t(`sync.${sync}`)]
+        .filter(Boolean)
+        .join(", ")}
       onPress={() => navigation.navigate("Album", { albumId: album.id })}
       onLongPress={() => showMenu(name, albumMenu, { vault, navigation, album }).catch(showError)}
       style={{ width }}
@@ -43,6 +46,7 @@ export function AlbumTile({ album, width }: { album: AlbumOverview; width: numbe
         <Text variant="caption" tone="secondary">
           {count}
         </Text>
+        {album.share && <Icon icon={Users} size={15} tone="secondary" />}
         {sync && (
           <View testID={`sync-${sync}`}>
             <Icon

@@ -12,6 +12,7 @@ import { ImportBanner } from "../../session/ImportBanner";
 import { applicable, isShown, SyncBanner, useAlbums, useLibrary } from "../../session/library";
 import { MotionBanner } from "../../session/MotionBanner";
 import { RecoveryKeyOffer } from "../../session/RecoveryKeyOffer";
+import { InvitationBanner } from "../../session/sharing";
 import { SignInBanner } from "../../session/SignInBanner";
 import { AlbumGrid } from "./AlbumGrid";
 import type { Filter } from "./filters";
@@ -53,6 +54,7 @@ function SyncBanners({ albumIds }: { albumIds: string[] }) {
 export function VaultScreen() {
   const { t } = useTranslation("vault");
   const navigation = useNavigation();
+  const { sharing } = useVault();
   const { data: albums, error } = useAlbums();
   const [filter, onFilter] = useState<Filter>("all");
   const chips = { filter, onFilter, allLabel: t("albums") };
@@ -81,6 +83,7 @@ export function VaultScreen() {
     <View style={styles.readable}>
       {error ? <Empty title={errorText(error)} /> : null}
       <ImportBanner />
+      {sharing && <InvitationBanner />}
       <SignInBanner style={styles.banner} />
       <MotionBanner style={styles.banner} />
       <RecoveryKeyOffer style={styles.banner} />

@@ -2,6 +2,7 @@ import Download from "lucide-react-native/icons/download";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
+import Users from "lucide-react-native/icons/users";
 
 import { itemIdsIn } from "@photo-vault/vault";
 import type { AlbumOverview } from "@photo-vault/vault";
@@ -9,6 +10,7 @@ import type { AlbumOverview } from "@photo-vault/vault";
 import { i18n } from "../../kit";
 import { deleteAlbum, moveAlbum, renameAlbum, saveOriginals } from "../../session/library";
 import type { MenuEntry } from "../../session/library";
+import { showShareSheet } from "../../session/sharing";
 import type { PlaceContext } from "./menus";
 
 type AlbumContext = PlaceContext & { album: AlbumOverview };
@@ -19,6 +21,13 @@ const isOwn = ({ album }: AlbumContext) => album.name !== null;
 
 /** An album's More button, and a long press on its tile. */
 export const albumMenu: MenuEntry<AlbumContext>[] = [
+  {
+    icon: Users,
+    testID: "album-share",
+    label: () => i18n.t("shareAlbum", { ns: "sharing" }),
+    applies: (context) => isOwn(context) && context.vault.sharing !== undefined,
+    run: ({ album }) => void showShareSheet(album.id),
+  },
   {
     icon: Pencil,
     testID: "album-rename",

@@ -3,6 +3,7 @@ import Download from "lucide-react-native/icons/download";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
+import Users from "lucide-react-native/icons/users";
 
 import { builtInAlbums } from "@photo-vault/vault";
 import type { OpenVault } from "@photo-vault/vault";
@@ -42,6 +43,13 @@ export const addMenu: MenuEntry<AddContext>[] = [
 
 /** The rows below the albums. */
 export const places: MenuEntry<PlaceContext>[] = [
+  {
+    icon: Users,
+    testID: "open-shared",
+    label: () => i18n.t("title", { ns: "sharing" }),
+    applies: ({ vault }) => vault.sharing !== undefined,
+    run: ({ navigation }) => navigation.navigate("SharedAlbums"),
+  },
   {
     icon: Trash2,
     testID: "open-trash",

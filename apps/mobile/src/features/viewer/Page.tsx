@@ -10,8 +10,14 @@ import { onPhoto, radius } from "@photo-vault/design";
 import type { Item, ItemRow } from "@photo-vault/vault";
 
 import { Icon, Picture, Tap, useFocused, useTranslation } from "../../kit";
-import { useVault } from "../../session/engine";
-import { loadClip, loadPhoto, useLibrary, useMedia, usePreview } from "../../session/library";
+import {
+  loadClip,
+  loadPhoto,
+  useItemSource,
+  useLibrary,
+  useMedia,
+  usePreview,
+} from "../../session/library";
 import { Clip } from "./Clip";
 import { Notice } from "./Notice";
 
@@ -30,7 +36,7 @@ const unsupported = new AppError("unsupportedType");
 
 /** The full picture. A neighbour's is loaded ahead, unless that would mean a download. */
 function usePhoto(item: Item, { row, current }: PageProps, tries: number) {
-  const vault = useVault();
+  const vault = useItemSource();
   const [refusals, setRefusals] = useState(0);
   const wanted =
     item.type !== "video" && refusals < 2 && (current || row.syncState !== "offloaded");
@@ -46,7 +52,7 @@ function usePhoto(item: Item, { row, current }: PageProps, tries: number) {
 
 /** A video, or a Live Photo's clip. Nothing is decrypted for it before the user asks to play. */
 function useClip(item: Item, playing: boolean, tries: number) {
-  const vault = useVault();
+  const vault = useItemSource();
   const [failed, setFailed] = useState(false);
   const part =
     item.type === "video" ? item.parts[0] : item.parts.find(({ role }) => role === "clip");
@@ -135,7 +141,8 @@ export function Page(props: PageProps) {
   const { id } = props.row;
   const preview = usePreview(id);
   // The preview may have to come from the cloud first, and it gives no reason when it fails.
-  const record = useLibrary(id, ({ items }) => items.get(id));
+  const { items } = useItemSource();
+  const record = useLibrary(id, () => items.get(id));
   const item = preview?.item ?? record.data;
   if (!item) return record.error ? <Notice error={record.error} /> : null;
   return <Content {...props} item={item} previewUri={preview?.uri ?? null} />;

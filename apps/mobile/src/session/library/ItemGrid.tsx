@@ -26,7 +26,7 @@ interface ItemGridProps {
   onSelect?: (ids: Set<string>) => void;
   onOpen?: (row: ItemRow) => void;
   byMonth?: boolean;
-  noteOf?: (row: ItemRow) => string;
+  noteOf?: (row: ItemRow) => string | undefined;
   header?: ReactElement | null;
   empty?: ReactElement | null;
 }

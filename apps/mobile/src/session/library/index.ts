@@ -15,3 +15,4 @@ export { loadClip, loadPhoto, useMedia } from "./use-media";
 export { useSelection } from "./use-selection";
 export { protectedPlaces } from "./document-actions";
 export { shareFiles } from "./share-items";
+export { ItemSourceScope, useItemSource } from "./item-source";

@@ -1,5 +1,6 @@
 import Folder from "lucide-react-native/icons/folder";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
+import Users from "lucide-react-native/icons/users";
 
 import { limits } from "@photo-vault/core";
 import { albumOverviews } from "@photo-vault/vault";
@@ -36,7 +37,12 @@ export function albumOptions(
   return albums
     .filter((album) => album.parentId === parentId)
     .flatMap((album) => [
-      { value: album.id, label: albumName(album), detail: albumPath(album, albums), icon: Folder },
+      {
+        value: album.id,
+        label: albumName(album),
+        detail: album.share ? i18n.t("albumIsShared", { ns: "sharing" }) : albumPath(album, albums),
+        icon: album.share ? Users : Folder,
+      },
       ...albumOptions(albums, album.id),
     ]);
 }

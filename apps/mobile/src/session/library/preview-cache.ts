@@ -1,4 +1,4 @@
-import type { Item, Library } from "@photo-vault/vault";
+import type { Item, ItemSource } from "@photo-vault/vault";
 
 import type { MediaUrl, MediaUrls } from "../../device/types";
 
@@ -27,13 +27,13 @@ const ENTRY_BYTES = 4000;
 export class PreviewCache {
   readonly #entries = new Map<string, Entry>();
   readonly #waiting = new Set<string>();
-  readonly #library: Pick<Library, "items" | "records" | "signal">;
+  readonly #library: ItemSource;
   readonly #urls: Pick<MediaUrls, "ofBytes">;
   readonly #budget: number;
   #bytes = 0;
   #running = 0;
 
-  constructor(library: Library, urls: Pick<MediaUrls, "ofBytes">, budgetBytes = 24_000_000) {
+  constructor(library: ItemSource, urls: Pick<MediaUrls, "ofBytes">, budgetBytes = 24_000_000) {
     this.#library = library;
     this.#urls = urls;
     this.#budget = budgetBytes;

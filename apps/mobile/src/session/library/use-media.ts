@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { AppError, limits, readExactly, stopIfAborted, withOpen } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
 import { openOriginal, withMending } from "@photo-vault/vault";
-import type { Item, OpenVault, Part } from "@photo-vault/vault";
+import type { Item, ItemSource, Part } from "@photo-vault/vault";
 
 import { mediaUrls } from "../../device/media-url";
 import type { MediaUrl } from "../../device/types";
@@ -15,7 +15,7 @@ const RENDERED_EDGE = 4096;
 
 /** A photo to show, in memory only. `redraw` converts a format that the platform cannot show. */
 export async function loadPhoto(
-  vault: OpenVault,
+  vault: ItemSource,
   item: Item,
   redraw: boolean,
   signal: AbortSignal,
@@ -37,7 +37,7 @@ export async function loadPhoto(
   return mediaUrls.ofBytes(bytes, asItIs ? part.mime : "image/jpeg");
 }
 
-export async function loadClip(vault: OpenVault, item: Item, part: Part, signal: AbortSignal) {
+export async function loadClip(vault: ItemSource, item: Item, part: Part, signal: AbortSignal) {
   return withMending(vault, item, async () =>
     mediaUrls.ofSource(await openOriginal(vault, item, part), part.mime, signal),
   );

@@ -7,9 +7,11 @@ import documents from "./documents.json";
 import errors from "./errors.json";
 import importing from "./import.json";
 import lock from "./lock.json";
+import offload from "./offload.json";
 import security from "./security.json";
 import settings from "./settings.json";
 import shareIn from "./shareIn.json";
+import sharing from "./sharing.json";
 import shell from "./shell.json";
 import vault from "./vault.json";
 import viewer from "./viewer.json";
@@ -27,6 +29,8 @@ export const en = {
   welcome,
   lock,
   import: importing,
+  offload,
+  sharing,
   shell,
   settings,
   errors: errors satisfies Record<ErrorCode, string>,
