@@ -20,7 +20,9 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
   const { imports, removal } = useVault();
   const { rows, preparing } = useStore(imports.state);
   const removing = useStore(removal.state, ({ phase }) => phase !== "idle");
-  const [answered, setAnswered] = useState(false);
+  // An answer holds for these rows only, since "Import again" brings new ones to this same screen.
+  const [answeredRow, setAnsweredRow] = useState<number>();
+  const lastRow = rows.at(-1)?.id;
 
   const finished = preparing === 0 && rows.every(isFinished);
   const itemIds = useMemo(
@@ -29,7 +31,8 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
   );
   const kept = useLibrary(itemIds.join(), () => removal.ledger.kept(itemIds));
   const groups = finished ? kept.data : undefined;
-  const question = answered ? undefined : groups?.find(({ reason }) => reason === "notAsked");
+  const question =
+    answeredRow === lastRow ? undefined : groups?.find(({ reason }) => reason === "notAsked");
   const copies = rows.filter((row) => row.source === "copy" && row.itemId).length;
 
   // Leaving clears the successes. Failures stay on the Vault screen until Done.
@@ -52,7 +55,7 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
     await imports.dismiss(() => true);
   };
   const remove = (ids: string[]) => {
-    setAnswered(true);
+    setAnsweredRow(lastRow);
     return removal.remove(ids);
   };
 
@@ -88,7 +91,7 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
               <RemovalQuestion
                 group={question}
                 onRemove={() => remove(question.ids)}
-                onKeep={() => setAnswered(true)}
+                onKeep={() => setAnsweredRow(lastRow)}
               />
             )}
             {groups && (!question || removing) && (
