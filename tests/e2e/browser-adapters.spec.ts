@@ -61,11 +61,66 @@ test("storage outlives a reload, refuses a second tab and reports a full disk", 
     const db = await databases.open("one");
     const big = new Uint8Array(9_000_000);
     const file = await lab.withOpen(files.create("a/b"), (f) => f.write(big)).catch(lab.codeOf);
+    const key = { id: "c", key: new Uint8Array(32) };
+    const seal = await files.seal("a/c", key, lab.sourceOf(big)).catch(lab.codeOf);
     const commit = await db.commit([["INSERT INTO t VALUES (?)", [big]]]).catch(lab.codeOf);
     const [{ rows }] = await db.query("SELECT count(*) AS rows FROM t");
-    return { file, commit, rows, secret: await secrets.get("pepper") };
+    return { file, seal, commit, rows, secret: await secrets.get("pepper") };
   });
-  expect(after).toEqual({ file: "diskFull", commit: "diskFull", rows: 5000, secret: "kept" });
+  expect(after).toEqual({
+    file: "diskFull",
+    seal: "diskFull",
+    commit: "diskFull",
+    rows: 5000,
+    secret: "kept",
+  });
+});
+
+test("a worker seals as the page would, and stops for a cancel, a wipe or a failed read", async ({
+  device: { page },
+}) => {
+  const outcomes = await page.evaluate(async () => {
+    const { crypto, files } = await lab.opening;
+    const key = { id: "file", key: crypto.randomBytes(32) };
+    const roundTrip = async (source) => {
+      let counted = 0;
+      const hash = await files.seal("a/b", key, source, { onBytes: (count) => (counted += count) });
+      const opened = await lab.openSealedFile(crypto, key, await files.open("a/b"));
+      const hashes = [await lab.hashSource(crypto, opened), await lab.hashSource(crypto, source)];
+      return counted === source.size && hashes.every((each) => each === hash);
+    };
+    const results = [];
+    for (const size of [0, 500, 3_000_000, 17_000_000]) {
+      const bytes = crypto.randomBytes(size);
+      results.push(await roundTrip(lab.sourceOf(bytes)));
+      results.push(await roundTrip({ ...lab.sourceOf(bytes), blob: new Blob([bytes]) }));
+    }
+
+    const endless = (onRead) => ({
+      size: 1e10,
+      read: async (offset, length) => (offset > 2e6 && onRead(), new Uint8Array(length)),
+    });
+    const failure = (source, signal) =>
+      files.seal("a/c", key, source, { signal }).catch(lab.codeOf);
+    const stop = new AbortController();
+    let wiping;
+    const failures = [
+      await failure(
+        endless(() => stop.abort()),
+        stop.signal,
+      ),
+      await failure(endless(() => (wiping ??= files.remove("a")))),
+      await wiping.then(() => files.open("a/c")).catch(lab.codeOf),
+      await failure(endless(() => lab.stopIfAborted({ aborted: true }))),
+      await failure({ ...lab.sourceOf(new Uint8Array(9)), size: 8 }),
+      await failure({ ...lab.sourceOf(new Uint8Array(9)), size: 10 }),
+    ];
+    return { exact: results.every(Boolean), failures };
+  });
+  expect(outcomes).toEqual({
+    exact: true,
+    failures: ["cancelled", "cancelled", "notFound", "cancelled", "unreadable", "unreadable"],
+  });
 });
 
 test("previews are upright in all eight orientations, and for a rotated video", async ({

@@ -43,10 +43,10 @@ function frameNonce(index: number, frames: number): Uint8Array {
 
 /** Seals `source` into `sink` and returns the SHA-256 of the plain bytes. Closes neither. */
 export async function sealFile(
-  crypto: CryptoPort,
+  crypto: Pick<CryptoPort, "randomBytes" | "encrypt" | "createSha256">,
   file: FileKey,
   source: ByteSource,
-  sink: ByteSink,
+  sink: Pick<ByteSink, "write">,
   { signal, onBytes }: StreamOptions = {},
 ): Promise<string> {
   const header = concatBytes([SIGNATURE, crypto.randomBytes(SALT_BYTES)]);

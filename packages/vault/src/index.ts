@@ -22,6 +22,7 @@ export { openSlot, type Slot } from "./storage/slot.ts";
 export type { KeptGroup } from "./removal/ledger.ts";
 export type { KeepReason } from "./removal/reasons.ts";
 export type { RemovalState } from "./removal/removal.ts";
+export { withMedia } from "./media/input.ts";
 export { mimeOf } from "./import/inspect-type.ts";
 export { isPin, pinLength } from "./access/pin.ts";
 export * from "./engine.ts";

@@ -1,16 +1,10 @@
 import { transfer } from "comlink";
 
-import { AppError } from "@photo-vault/core";
 import type { CryptoPort, Hasher } from "@photo-vault/core";
 
+import { ciphers, WHOLE_HASH_BYTES } from "./browser/web-crypto";
 import { copyForWorker, WorkerLink } from "./browser/worker";
 import type { HashWorker } from "./workers/hash.worker";
-
-/** WebCrypto hashes several times faster than WebAssembly, but only a whole buffer. */
-const WHOLE_HASH_BYTES = 16 * 1024 ** 2;
-const RANDOM_BYTES_PER_CALL = 65_536;
-
-type Bytes = Uint8Array<ArrayBuffer>;
 
 const hashing = new WorkerLink<HashWorker>("hash");
 
@@ -37,29 +31,8 @@ function streamingHasher(): Hasher {
   };
 }
 
-async function aesGcm(
-  use: "encrypt" | "decrypt",
-  ...[key, nonce, bytes, context]: Parameters<CryptoPort["encrypt"]>
-) {
-  const { subtle } = globalThis.crypto;
-  const imported = await subtle.importKey("raw", key as Bytes, "AES-GCM", false, [use]);
-  const mode = { name: "AES-GCM", iv: nonce as Bytes, additionalData: context as Bytes };
-  return new Uint8Array(await subtle[use](mode, imported, bytes as Bytes));
-}
-
 export const crypto: CryptoPort = {
-  randomBytes(length) {
-    const bytes = new Uint8Array(length);
-    for (let at = 0; at < length; at += RANDOM_BYTES_PER_CALL) {
-      globalThis.crypto.getRandomValues(bytes.subarray(at, at + RANDOM_BYTES_PER_CALL));
-    }
-    return bytes;
-  },
-  encrypt: (...input) => aesGcm("encrypt", ...input),
-  decrypt: (...input) =>
-    aesGcm("decrypt", ...input).catch((cause: unknown) => {
-      throw new AppError("damaged", { cause });
-    }),
+  ...ciphers,
   createSha256: (size) => (size <= WHOLE_HASH_BYTES ? wholeHasher(size) : streamingHasher()),
   argon2id(secret, salt, cost) {
     // A worker of its own: ending it frees the memory, and what that held of the secret.

@@ -5,6 +5,7 @@ import type { Files } from "@photo-vault/vault";
 import { blobSource } from "./browser/blob-source";
 import { rethrow } from "./browser/faults";
 import { fileAt, privateFolder } from "./browser/folders";
+import { sealInWorker, stopSealing } from "./browser/sealing";
 import { copyForWorker, WorkerLink } from "./browser/worker";
 import type { FilesWorker } from "./workers/files.worker";
 
@@ -25,6 +26,7 @@ export async function openFiles(): Promise<Files> {
         close: () => writer.call((files) => files.close(path)).catch(rethrow),
       };
     },
+    seal: sealInWorker,
     open: (path) =>
       fileAt(root, path)
         .then((handle) => handle.getFile())
@@ -32,7 +34,10 @@ export async function openFiles(): Promise<Files> {
     async flush(paths) {
       await inTurn.map(paths, (path) => flusher.call((files) => files.flush(path)).catch(rethrow));
     },
-    remove: (path) => inTurn(() => writer.call((files) => files.remove(path)).catch(rethrow)),
+    async remove(path) {
+      await stopSealing(path);
+      await inTurn(() => writer.call((files) => files.remove(path)).catch(rethrow));
+    },
     async freeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
       return Math.max(0, quota - usage);

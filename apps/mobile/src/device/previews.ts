@@ -1,6 +1,7 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { getThumbnailAsync } from "expo-video-thumbnails";
+import pLimit from "p-limit";
 
 import { codeOf } from "@photo-vault/core";
 import type { Previews, Rendering } from "@photo-vault/vault";
@@ -10,6 +11,8 @@ import { toAppError } from "./phone/native-errors";
 import { copyInto, discard, scratchFolder } from "./phone/temporary";
 
 const JPEG_QUALITY = 0.8;
+/** Each decoder can hold a whole photo in memory. */
+const decoding = pLimit(4);
 
 /** The library decodes within the bounds, turns the picture upright and writes no metadata. */
 async function renderPicture(uri: string, maxEdge: number): Promise<Rendering> {
@@ -41,11 +44,11 @@ async function renderFile(uri: string, mime: string, maxEdge: number): Promise<R
 export const previews: Previews = {
   async render(source, mime, maxEdge) {
     if (!/^(image|video)\//.test(mime)) return null;
-    if (source.uri) return renderFile(source.uri, mime, maxEdge);
+    if (source.uri) return decoding(renderFile, source.uri, mime, maxEdge);
     const folder = scratchFolder();
     try {
       const copy = await copyInto(folder, neutralName(mime), source);
-      return await renderFile(copy.uri, mime, maxEdge);
+      return await decoding(renderFile, copy.uri, mime, maxEdge);
     } finally {
       discard(folder.uri);
     }

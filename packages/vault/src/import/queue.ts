@@ -39,8 +39,9 @@ interface Entry {
   row: ImportRow;
 }
 
-const SIDE_BY_SIDE = 4;
-const REDRAW_MS = 100;
+/** Enough that the decoders stay busy while other items wait for the disk. */
+const SIDE_BY_SIDE = 8;
+const REDRAW_MS = 250;
 
 export const isFinished = (row: ImportRow): boolean =>
   row.state !== "waiting" && row.state !== "working";

@@ -1,9 +1,11 @@
-import type { ByteSink, ByteSource } from "@photo-vault/core";
+import type { ByteSink, ByteSource, FileKey, StreamOptions } from "@photo-vault/core";
 
 /** The app's private folder, kept out of system backups. Paths are relative, with "/". */
 export interface Files {
   /** Makes missing folders and replaces an existing file. This and its writes throw `diskFull`. */
   create(path: string): Promise<ByteSink>;
+  /** Where a device can do so off the UI thread: `create`, `sealFile` and `flush` in one. */
+  seal?(path: string, key: FileKey, source: ByteSource, options?: StreamOptions): Promise<string>;
   /** Throws `notFound`. */
   open(path: string): Promise<ByteSource>;
   /** Forces closed files and their folders to disk. Throws `unavailable` where that cannot be done. */

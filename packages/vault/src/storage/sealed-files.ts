@@ -42,6 +42,10 @@ export class SealedFiles {
     const { crypto, files } = this.#ports;
     const id = await this.#nextId();
     try {
+      if (files.seal) {
+        const sha256 = await files.seal(this.path(id), { id, key }, source, options);
+        return { id, size: source.size, sha256 };
+      }
       const sha256 = await withOpen(files.create(this.path(id)), (sink) =>
         sealFile(crypto, { id, key }, source, sink, options),
       );

@@ -11,9 +11,10 @@ const causes: Record<string, ErrorCode> = {
   TypeMismatchError: "notFound",
 };
 
-/** Names the cause of a failed file or storage call. Errors keep only their name across workers. */
+/** Names the cause of a failed file or storage call. Errors cross workers as name and message. */
 export function rethrow(error: unknown): never {
-  const code = error instanceof Error ? causes[error.name] : undefined;
+  if (!(error instanceof Error) || error instanceof AppError) throw error;
+  const code = error.name === "AppError" ? (error.message as ErrorCode) : causes[error.name];
   throw code ? new AppError(code, { cause: error }) : error;
 }
 

@@ -24,16 +24,21 @@ const store = createStore("gallery", "grants");
 const paths = new Map<string, string>();
 const scans = new Map<string, Promise<FolderFile[]>>();
 
+/** Only one tab runs at a time, so the stored list is read once. */
+let loaded: Grant[] | undefined;
+
 /** The newest first. */
 export async function grants(): Promise<Grant[]> {
-  return (await get<Grant[]>("all", store)) ?? [];
+  return (loaded ??= (await get<Grant[]>("all", store)) ?? []);
 }
 
 export async function remember(handle: FileSystemDirectoryHandle): Promise<Grant> {
   const known = await grants();
   const same = await Promise.all(known.map((grant) => grant.handle.isSameEntry(handle)));
   const grant = { id: known[same.indexOf(true)]?.id ?? randomId(crypto), handle };
-  await set("all", [grant, ...known.filter(({ id }) => id !== grant.id)], store);
+  const all = [grant, ...known.filter(({ id }) => id !== grant.id)];
+  await set("all", all, store);
+  loaded = all;
   return grant;
 }
 
@@ -67,9 +72,7 @@ export function scan(grant: Grant): Promise<FolderFile[]> {
 /** Where an asset is or was. A null path: no file in its folder has that id. */
 export async function placeOf(assetId: string): Promise<{ grant: Grant; path: string | null }> {
   const grant = (await grants()).find(({ id }) => assetId.startsWith(`${id}-`));
-  if (!grant || (await grant.handle.queryPermission(WRITABLE)) !== "granted") {
-    throw new AppError("noPermission");
-  }
+  if (!grant) throw new AppError("noPermission");
   if (!paths.has(assetId)) await scan(grant);
   return { grant, path: paths.get(assetId) ?? null };
 }

@@ -2,6 +2,7 @@ import { expose } from "comlink";
 
 import { nullIfMissing } from "../browser/faults";
 import { fileAt, locate, privateFolder } from "../browser/folders";
+import { writeAll } from "./write-all";
 
 const root = privateFolder();
 const writing = new Map<string, FileSystemSyncAccessHandle>();
@@ -22,10 +23,7 @@ const files = {
   append(path: string, bytes: Uint8Array) {
     const handle = writing.get(path);
     if (!handle) throw new DOMException("The file was removed.", "NotFoundError");
-    // A full disk can show as a short write, or as a huge count that is really an error number.
-    if (handle.write(bytes) !== bytes.length) {
-      throw new DOMException("The write was cut short.", "QuotaExceededError");
-    }
+    writeAll(handle, bytes);
   },
 
   close,

@@ -3,11 +3,12 @@ import { argon2id, createSHA256 } from "hash-wasm";
 
 import type { Argon2Cost } from "@photo-vault/core";
 
+import { sha256 } from "../browser/web-crypto";
+
 let streaming: ReturnType<typeof createSHA256> | undefined;
 
 const hash = {
-  whole: async (bytes: Uint8Array<ArrayBuffer>) =>
-    new Uint8Array(await crypto.subtle.digest("SHA-256", bytes)),
+  whole: sha256,
 
   /** The caller carries the state, so a hash that is given up leaves nothing behind here. */
   async absorb(state: Uint8Array | null, bytes: Uint8Array) {

@@ -1,18 +1,22 @@
-import { expose, releaseProxy, transfer } from "comlink";
-import type { Remote } from "comlink";
+import { expose, transfer } from "comlink";
 
+import { CHUNK_BYTES, withOpen } from "@photo-vault/core";
+import type { ByteSource } from "@photo-vault/core";
 import type { Rendering } from "@photo-vault/vault";
 
+import { borrow } from "../browser/loan";
+import type { Loan } from "../browser/loan";
 import { decodePhoto } from "./decode-photo";
 import type { Picture } from "./decode-photo";
-import type { ReadRange } from "./decode-video";
 
 const JPEG_QUALITY = 0.82;
-const READ_BYTES = 4 * 1024 ** 2;
 
-async function readWhole(size: number, read: ReadRange) {
-  const bytes = new Uint8Array(size);
-  for (let at = 0; at < size; at += READ_BYTES) bytes.set(await read(at, READ_BYTES), at);
+async function readWhole(source: ByteSource) {
+  if (source.blob) return new Uint8Array(await source.blob.arrayBuffer());
+  // In pieces, since the page copies each one.
+  const bytes = new Uint8Array(source.size);
+  for (let at = 0; at < source.size; at += CHUNK_BYTES)
+    bytes.set(await source.read(at, CHUNK_BYTES), at);
   return bytes;
 }
 
@@ -39,22 +43,14 @@ async function encode(picture: Picture, maxEdge: number): Promise<Rendering> {
 }
 
 const previews = {
-  async render(file: Blob | ReadRange, size: number, mime: string, maxEdge: number) {
-    const read: ReadRange =
-      file instanceof Blob
-        ? async (at, length) => new Uint8Array(await file.slice(at, at + length).arrayBuffer())
-        : file;
-    try {
+  /** Throws where the file cannot be decoded. */
+  render: (loan: Loan, size: number, mime: string, maxEdge: number) =>
+    withOpen(borrow(loan, size), async (source) => {
       const picture = mime.startsWith("video/")
-        ? await (await import("./decode-video")).decodeVideo(size, read)
-        : await decodePhoto(await readWhole(size, read), mime, maxEdge);
-      return await encode(picture, maxEdge);
-    } catch {
-      return null;
-    } finally {
-      if (!(file instanceof Blob)) (file as Remote<ReadRange>)[releaseProxy]();
-    }
-  },
+        ? await (await import("./decode-video")).decodeVideo(source)
+        : await decodePhoto(await readWhole(source), mime, maxEdge);
+      return encode(picture, maxEdge);
+    }),
 };
 
 export type PreviewsWorker = typeof previews;

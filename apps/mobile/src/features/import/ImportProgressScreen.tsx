@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 
 import { space } from "@photo-vault/design";
 import { isFinished, isOnlyCopy } from "@photo-vault/vault";
+import type { ImportRow } from "@photo-vault/vault";
 
 import { Button, confirm, Screen, showError, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
@@ -14,6 +15,8 @@ import { ImportRowView } from "./ImportRowView";
 import { ImportTotals } from "./ImportTotals";
 import { RemovalQuestion } from "./RemovalQuestion";
 import { RemovalSummary } from "./RemovalSummary";
+
+const renderRow = ({ item }: { item: ImportRow }) => <ImportRowView row={item} />;
 
 export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress">) {
   const { t } = useTranslation(["import", "common"]);
@@ -82,7 +85,7 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
       <FlashList
         data={rows}
         keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => <ImportRowView row={item} />}
+        renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -7,6 +7,7 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Copy from "lucide-react-native/icons/copy";
 import Lock from "lucide-react-native/icons/lock";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { memo } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
@@ -33,7 +34,7 @@ const marks = {
   failed: [CircleAlert, "danger"],
 } as const;
 
-export function ImportRowView({ row }: { row: ImportRow }) {
+export const ImportRowView = memo(function ImportRowView({ row }: { row: ImportRow }) {
   const styles = useStyles();
   const { t } = useTranslation(["import", "errors"]);
   const { items, removal } = useVault();
@@ -63,7 +64,7 @@ export function ImportRowView({ row }: { row: ImportRow }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   row: {
