@@ -1,6 +1,6 @@
 // Metro cannot build a service worker or resolve files from inside a worker, so the browser's
 // workers are bundled here, into the folder that Expo copies to the root of the web build.
-import { copyFile, cp, glob, rm } from "node:fs/promises";
+import { copyFile, cp, glob, readdir, rm } from "node:fs/promises";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -25,18 +25,20 @@ for await (const file of glob("*.worker.ts", { cwd: sources })) {
     output: { dir: folder, format: "esm", minify: true },
   });
 }
-// A service worker controls only pages at or below its own folder.
-await build({
-  ...shared,
-  input: path.join(sources, "stream-service.ts"),
-  output: { file: path.join(root, "stream-worker.js"), format: "iife", minify: true },
-});
 for (const wasm of [
   "@sqlite.org/sqlite-wasm/sqlite3.wasm",
   "libheif-js/libheif-wasm/libheif.wasm",
 ]) {
   await copyFile(fileURLToPath(import.meta.resolve(wasm)), path.join(folder, path.basename(wasm)));
 }
+const workerFiles = (await readdir(folder)).map((file) => `/workers/${file}`);
+// A service worker controls only pages at or below its own folder.
+await build({
+  ...shared,
+  input: path.join(sources, "service.ts"),
+  transform: { define: { WORKER_FILES: JSON.stringify(workerFiles) } },
+  output: { file: path.join(root, "service-worker.js"), format: "iife", minify: true },
+});
 // PDF.js fetches its worker, fonts and decoders by address. Its script engine is left out.
 const pdfJs = path.dirname(fileURLToPath(import.meta.resolve("pdfjs-dist/package.json")));
 const pdfParts = ["cmaps", "iccs", "standard_fonts", "wasm", "legacy/build/pdf{,.worker}.min.mjs"];

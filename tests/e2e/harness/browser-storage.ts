@@ -55,6 +55,8 @@ async function dump(skippedFolder: string): Promise<[place: string, dataUrl: str
   }
   for (const name of await caches.keys()) {
     for (const response of await (await caches.open(name)).matchAll()) {
+      // The app's own program files hold common words.
+      if (/^\/(?:_expo|workers)\//u.test(new URL(response.url).pathname)) continue;
       addValue(`caches/${response.url}`, await response.blob());
     }
   }

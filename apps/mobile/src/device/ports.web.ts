@@ -1,5 +1,6 @@
 import type { Ports } from "@photo-vault/vault";
 
+import { keepForOffline } from "./browser/service";
 import { clock } from "./clock";
 import { crypto } from "./crypto.web";
 import { openDatabases } from "./databases.web";
@@ -23,6 +24,8 @@ function browserName(): string {
 /** Throws `otherTab` while another tab has the vault open. */
 export async function openPorts(): Promise<Ports> {
   const [databases, files] = await Promise.all([openDatabases(), openFiles()]);
+  // A private window may have no service worker. The app then needs its server to start.
+  keepForOffline().catch(() => {});
   return {
     device: { platform: "web", name: browserName() },
     clock,

@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import * as fc from "fast-check";
+import { PDFDocument } from "pdf-lib";
 import { afterAll, describe, expect, test } from "vitest";
 
 import { codeOf, concatBytes, fromText, readAll, sourceOf } from "@photo-vault/core";
@@ -104,6 +105,16 @@ describe.skipIf(sampleMedia.missing || !has("exiftool"))("the sample files", () 
     }
   });
 
+  test("a PDF loses its properties and its photo's tags, and keeps its page", async () => {
+    const { bytes, copy } = await cleanedCopy(sampleMedia.path("doc.pdf"));
+    const [before, after] = tagsOf(sampleMedia.path("doc.pdf"), copy);
+    expect(before["EXIF:Model"]).toBe("FinePix2400Zoom");
+    const layout = /^PDF:(?:Linearized|PDFVersion|PageCount|EmbeddedImage)/u;
+    expect(leaksOf(after).filter(([name]) => !layout.test(name))).toEqual([]);
+    expect(after["PDF:PageCount"]).toBe(1);
+    expect(holds(bytes, "FinePix")).toBe(false);
+  });
+
   test("when damaged, are cleaned or refused, and never passed through", async () => {
     const names = [
       "meta_pixel8.jpg",
@@ -199,6 +210,16 @@ test.each([
   ["a broken picture", makePng().subarray(0, 90)],
 ])("%s is refused", async (_, bytes) => {
   await expect(clean(bytes)).rejects.toThrow("cannotClean");
+});
+
+test("a photo in a PDF is cleaned in place, and a PDF with an attached file is refused", async () => {
+  const document = await PDFDocument.create();
+  const photo = concatBytes([makeJpeg(), fromText("Secret")]);
+  document.addPage().drawImage(await document.embedJpg(photo));
+  const { bytes } = await clean(await document.save());
+  expect([holds(bytes, "Secret"), holds(bytes, (await clean(photo)).bytes)]).toEqual([false, true]);
+  await document.attach(photo, "photo.jpg");
+  await expect(clean(await document.save())).rejects.toThrow("cannotClean");
 });
 
 test("an item goes out under a neutral name, or as it is when asked", async () => {

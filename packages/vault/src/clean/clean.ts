@@ -53,6 +53,11 @@ async function rewrite(source: ByteSource, mime: string): Promise<Cleaning | nul
     const { bytes, ...kind } = await remux(source);
     return { ...kind, layout: layoutOf(bytes) };
   }
+  if (mime === "application/pdf") {
+    const { cleanPdf } = await import("./pdf.ts");
+    const bytes = await cleanPdf(await readExactly(source, 0, source.size));
+    return { mime, extension: "pdf", layout: layoutOf(bytes) };
+  }
   const [clean, extension] = pictures[mime] ?? [];
   if (!clean || !extension) return null;
   return { mime, extension, layout: layoutOf(clean(await readExactly(source, 0, source.size))) };
@@ -77,7 +82,7 @@ export async function planCleaning(previews: Previews, source: ByteSource): Prom
 }
 
 /**
- * The same picture, video or sound without location, camera data, dates, thumbnails or trailers.
+ * The same picture, video, sound or PDF without location, camera data, dates, thumbnails or trailers.
  * The content decides the type. Throws `cannotClean` for what can be neither cleaned nor converted.
  * The result reads from `source`, and closing it closes `source`.
  */

@@ -1,8 +1,9 @@
 import { AppError, chunksOf, stopIfAborted } from "@photo-vault/core";
 import type { ByteSource } from "@photo-vault/core";
 
-import { STREAM_PATH } from "./stream-messages";
-import type { StreamAnswer, StreamAsk, StreamEnd, StreamInfo } from "./stream-messages";
+import { serviceReady } from "./service";
+import { STREAM_PATH } from "./service-messages";
+import type { StreamAnswer, StreamAsk, StreamEnd, StreamInfo } from "./service-messages";
 
 /** Above this, a file is streamed and not gathered in memory. */
 export const IN_MEMORY_BYTES = 16 * 1024 ** 2;
@@ -14,7 +15,6 @@ interface Offer extends Omit<StreamInfo, "size"> {
 }
 
 const offers = new Map<string, Offer>();
-let connecting: Promise<void> | undefined;
 
 async function readPiece({ id, offset, length }: StreamAsk) {
   const offer = offers.get(id);
@@ -39,25 +39,10 @@ async function onMessage({ data, source }: MessageEvent<StreamAsk | StreamEnd>) 
   source?.postMessage(answer, { transfer: piece ? [piece.bytes.buffer] : [] });
 }
 
-async function connect(): Promise<void> {
-  const { serviceWorker } = navigator;
-  serviceWorker.onmessage = onMessage;
-  await serviceWorker.register("/stream-worker.js");
-  const { active } = await serviceWorker.ready;
-  if (serviceWorker.controller) return;
-  // On the first visit, and after a forced reload, the page starts without its service worker.
-  await new Promise((resolve) => {
-    serviceWorker.addEventListener("controllerchange", resolve, { once: true });
-    active?.postMessage("claim");
-  });
-}
-
 /** An address of this origin that serves `source`, any range at a time, until it is withdrawn. */
 export async function offerStream(offer: Offer) {
-  await (connecting ??= connect().catch((cause: unknown) => {
-    connecting = undefined;
-    throw new AppError("unavailable", { cause });
-  }));
+  await serviceReady();
+  navigator.serviceWorker.onmessage = onMessage;
   const id = crypto.randomUUID();
   offers.set(id, offer);
   return { uri: STREAM_PATH + id, withdraw: () => void offers.delete(id) };

@@ -1,4 +1,4 @@
-// What the page and the service worker say to each other to stream a decrypted file.
+// What the page and the service worker say to each other.
 
 export const STREAM_PATH = "/stream/";
 
@@ -27,3 +27,5 @@ export interface StreamAnswer {
   /** Null once the file is released, or where it cannot be read. */
   piece: (StreamInfo & { bytes: Uint8Array }) | null;
 }
+
+export type PageMessage = StreamAnswer | { loaded: string[] } | "claim";

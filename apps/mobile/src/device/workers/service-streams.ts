@@ -1,27 +1,6 @@
-// Answers requests for /stream/<id> with bytes that the page decrypts on demand. It holds no key,
-// stores nothing and leaves every other request alone.
-import { STREAM_PATH } from "../browser/stream-messages";
-import type { StreamAnswer, StreamAsk, StreamEnd } from "../browser/stream-messages";
-
-interface Page {
-  postMessage(message: StreamAsk | StreamEnd): void;
-}
-
-interface FetchEvent {
-  request: Request;
-  respondWith(response: Promise<Response>): void;
-}
-
-declare const self: {
-  clients: { claim(): Promise<void>; matchAll(): Promise<Page[]> };
-  skipWaiting(): Promise<void>;
-  addEventListener(type: "install", listener: () => void): void;
-  addEventListener(type: "fetch", listener: (event: FetchEvent) => void): void;
-  addEventListener(
-    type: "message",
-    listener: (event: { data: StreamAnswer | "claim"; waitUntil(work: unknown): void }) => void,
-  ): void;
-};
+// Answers requests for /stream/<id> with bytes that the page decrypts on demand.
+import type { StreamAnswer, StreamAsk, StreamEnd } from "../browser/service-messages";
+import { service } from "./service-scope";
 
 const PIECE_BYTES = 1024 ** 2;
 /** A player asks again for what follows, so no answer outlives an idle service worker. */
@@ -30,7 +9,7 @@ const RANGE_BYTES = 8 * PIECE_BYTES;
 const waiting = new Map<number, (piece: StreamAnswer["piece"]) => void>();
 
 async function tell(message: StreamAsk | StreamEnd): Promise<void> {
-  for (const page of await self.clients.matchAll()) page.postMessage(message);
+  for (const page of await service.clients.matchAll()) page.postMessage(message);
 }
 
 function fetchPiece(id: string, offset: number, length: number) {
@@ -59,7 +38,7 @@ function bodyOf(id: string, start: number, end: number): ReadableStream<Uint8Arr
   });
 }
 
-async function answer(id: string, range: string | null): Promise<Response> {
+export async function answerStream(id: string, range: string | null): Promise<Response> {
   const file = await fetchPiece(id, 0, 0);
   if (!file) return new Response(null, { status: 404 });
   const asked = file.saveAs ? null : /^bytes=(\d+)-(\d*)$/u.exec(range ?? "");
@@ -85,16 +64,6 @@ async function answer(id: string, range: string | null): Promise<Response> {
   return new Response(bodyOf(id, start, end), { status: asked ? 206 : 200, headers });
 }
 
-self.addEventListener("install", () => void self.skipWaiting());
-
-self.addEventListener("message", (event) => {
-  if (event.data === "claim") event.waitUntil(self.clients.claim());
-  else waiting.get(event.data.ask)?.(event.data.piece);
-});
-
-self.addEventListener("fetch", (event) => {
-  const { pathname } = new URL(event.request.url);
-  if (!pathname.startsWith(STREAM_PATH)) return;
-  const id = pathname.slice(STREAM_PATH.length);
-  event.respondWith(answer(id, event.request.headers.get("Range")));
-});
+export function takePiece({ ask, piece }: StreamAnswer): void {
+  waiting.get(ask)?.(piece);
+}
