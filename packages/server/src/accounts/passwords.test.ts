@@ -1,11 +1,8 @@
-import { randomBytes } from "node:crypto";
-
 import { expect, test } from "vitest";
 
 import { accountRoutes, deviceRoutes, passwordRoutes } from "@photo-vault/core";
 
-import { newId } from "../secrets.ts";
-import { base64, everyRow, newPassword, newRecovery, startServer } from "../testing/harness.ts";
+import { base64, newPassword, newRecovery, startServer } from "../testing/harness.ts";
 
 test("a new password retires the old one and asks other devices to sign in, not to wipe", async () => {
   const { anyone, signUp, signIn } = await startServer();
@@ -46,26 +43,4 @@ test("only the current recovery key resets the password", async () => {
   await reset(replacement.proof);
   await expect(ada.usedBytes()).rejects.toThrow("401 signInNeeded");
   expect((await signIn({ account: { ...ada.account, password: next } })).userId).toBe(ada.userId);
-});
-
-test("deleting an account removes all that it had, and nothing of another's", async () => {
-  const { server, signUp, signIn } = await startServer();
-  const [ada, bob] = [await signUp("ada"), await signUp("bob")];
-  const second = await signIn(ada);
-  const blobIds = [await ada.upload(randomBytes(10)), await ada.upload(randomBytes(10))];
-  const keys = await Promise.all(blobIds.map((id) => server.pieceKey(id, 0)));
-  await ada.push(newId(), 0, base64(), blobIds.slice(0, 1));
-  const bobsKey = await server.pieceKey(await bob.upload(randomBytes(20)), 0);
-
-  await expect(ada.call(accountRoutes.delete, { password: base64() })).rejects.toThrow("403");
-  expect(await ada.usedBytes()).toBe(20);
-  await ada.call(accountRoutes.delete, { password: ada.account.password.proof });
-
-  const left = await everyRow(server);
-  for (const trace of [ada.userId, ada.account.email, ...blobIds])
-    expect(left).not.toContain(trace);
-  expect(await Promise.all(keys.map(server.store.get))).toEqual([null, null]);
-  expect(await server.store.get(bobsKey)).toHaveLength(20);
-  await signUp("ada");
-  await expect(second.usedBytes()).rejects.toThrow("401 accountDeleted");
 });

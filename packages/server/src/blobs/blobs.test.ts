@@ -1,12 +1,16 @@
 import { hash, randomBytes } from "node:crypto";
+import { readdir } from "node:fs/promises";
+import { request } from "node:http";
+import { join } from "node:path";
 import { Readable } from "node:stream";
 
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { blobRoutes, PIECE_BYTES, piecePath } from "@photo-vault/core";
 
 import { newId } from "../secrets.ts";
 import { base64, DAY, startServer } from "../testing/harness.ts";
+import { tempFolder } from "../testing/process.ts";
 
 test("an upload resumes by piece and reads back the same", async () => {
   const ada = await (await startServer()).signUp("ada");
@@ -107,4 +111,28 @@ test("a piece that arrives after its blob was discarded is not kept", async () =
   expect((await ada.send("PUT", piecePath(id, 0), Readable.from(slowly()))).statusCode).toBe(404);
   expect(await server.store.get(key)).toBeNull();
   expect(await ada.usedBytes()).toBe(0);
+});
+
+test("a connection that breaks mid-piece leaves no file, and the stored piece as it was", async () => {
+  const dataDir = await tempFolder();
+  const { server, signUp } = await startServer({ dataDir });
+  const ada = await signUp("ada");
+  const bytes = randomBytes(1000);
+  const path = piecePath(await ada.upload(bytes), 0);
+  const expectPartials = (count) =>
+    vi.waitFor(
+      async () => expect(await readdir(join(dataDir, "blobs/incoming"))).toHaveLength(count),
+      30_000,
+    );
+
+  const headers = {
+    authorization: `Bearer ${ada.token}`,
+    "content-type": "application/octet-stream",
+  };
+  const upload = request((await server.listen()) + path, { method: "PUT", headers });
+  upload.on("error", () => {}).write(randomBytes(500));
+  await expectPartials(1);
+  upload.destroy();
+  await expectPartials(0);
+  expect((await ada.send("GET", path)).rawPayload).toEqual(bytes);
 });

@@ -13,3 +13,13 @@ export function openPostgres(connectionString: string): { db: Db; pool: pg.Pool 
   pool.on("error", () => {}).on("connect", (client) => client.on("error", logFault));
   return { db: new Kysely({ dialect: new PostgresDialect({ pool }) }), pool };
 }
+
+const DEADLOCK = "40P01";
+
+/** Work that spans accounts can lock them in any order. PostgreSQL then rolls one side back. */
+export function despiteDeadlocks<Result>(work: () => Promise<Result>, tries = 4): Promise<Result> {
+  return work().catch((error: unknown) => {
+    if (tries === 1 || !(error instanceof pg.DatabaseError) || error.code !== DEADLOCK) throw error;
+    return despiteDeadlocks(work, tries - 1);
+  });
+}

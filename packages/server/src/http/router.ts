@@ -6,6 +6,7 @@ import type { LiveCall, Route } from "@photo-vault/core";
 
 import { authenticate } from "../accounts/tokens.ts";
 import type { Caller, Context } from "../context.ts";
+import { despiteDeadlocks } from "../db/postgres.ts";
 
 /** A handler whose reply is empty returns nothing. */
 type Answer<Reply extends z.ZodType> = Promise<
@@ -23,7 +24,8 @@ async function run<Input extends z.ZodType, Reply extends z.ZodType, Who>(
   body: unknown,
   who: Who,
 ) {
-  const reply = await handler(parseInput(contract.input, body), who);
+  const input = parseInput(contract.input, body);
+  const reply = await despiteDeadlocks(async () => handler(input, who));
   // Parsing drops every field that the contract does not name, so a row cannot leak.
   return contract.reply.parse(reply ?? {});
 }

@@ -1,15 +1,15 @@
 import { hash, randomBytes } from "node:crypto";
-import { cp, mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { cp } from "node:fs/promises";
 import { join } from "node:path";
 import { Readable } from "node:stream";
 
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { blobRoutes, piecePath, recordRoutes } from "@photo-vault/core";
 
 import { newId } from "../secrets.ts";
 import { base64, Client, startServer } from "../testing/harness.ts";
+import { tempFolder } from "../testing/process.ts";
 
 const newChanges = (length) =>
   Array.from({ length }, () => ({ id: newId(), baseVersion: 0, sealed: base64(), blobIds: [] }));
@@ -98,8 +98,7 @@ test("a reader that follows the feed during parallel pushes misses nothing", asy
 });
 
 test("a cursor from after a restored backup is noticed, even once the feed has passed it", async () => {
-  const folder = await mkdtemp(join(tmpdir(), "vault-"));
-  onTestFinished(() => rm(folder, { recursive: true }));
+  const folder = await tempFolder();
   const ada = await (await startServer({ dataDir: join(folder, "live") })).signUp("ada");
   await ada.call(recordRoutes.push, { changes: newChanges(2) });
   const early = (await pull(ada)).cursor;

@@ -65,7 +65,7 @@ export function PlanScreen() {
   }
   const [plan, offers, usage] = answer.data;
   const held = plan.tier === "free" ? null : plan.subscription;
-  const { tier, period } = { tier: "plus", period: "month", ...held, ...picked } as const;
+  const { tier, period } = { tier: undefined, period: "month", ...held, ...picked } as const;
   const shown = offers.filter((offer) => offer.period === period);
   const chosen = shown.find((offer) => offer.tier === tier);
   const canBuy = plan.store === billing.store;
@@ -84,14 +84,14 @@ export function PlanScreen() {
     if (agreed) settle(await billing.purchase(offer.tier, offer.period));
   }
 
-  const footer = canBuy && chosen && (
+  const footer = canBuy && (
     <>
       <Button
         kind="primary"
         label={t("plan.subscribe")}
         testID="subscribe"
-        disabled={held?.tier === tier && held.period === period}
-        onPress={() => buy(chosen)}
+        disabled={!chosen || (held?.tier === tier && held?.period === period)}
+        onPress={() => chosen && buy(chosen)}
       />
       <Button
         kind="plain"
