@@ -284,7 +284,7 @@ test("camera files get upright previews, and cleaned HEIC files still decode", a
   expect(seen).toEqual(sizes);
 });
 
-test("what this browser records is cleaned and still plays", async ({ device: { page } }) => {
+test("what this browser records is cleaned, still plays, and is no video to the gallery", async ({ device: { page } }) => {
   const outcomes = await page.evaluate(async () => {
     const { previews } = await lab.opening;
     const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
@@ -296,9 +296,12 @@ test("what this browser records is cleaned and still plays", async ({ device: { 
       const bytes = await (await recorded).data.bytes();
       const { source, mime } = await lab.cleanFile(previews, lab.sourceOf(bytes));
       const sound = await new AudioContext().decodeAudioData((await lab.readAll(source)).buffer);
+      await lab.putInFolder(mimeType, bytes);
       return [mime, sound.duration > 0];
     };
-    return Promise.all(["audio/webm", "audio/mp4"].map(record));
+    const cleaned = await Promise.all(["audio/webm", "audio/mp4"].map(record));
+    await lab.galleryPicker.requestAccess();
+    return [...cleaned, ...(await Array.fromAsync(lab.galleryPicker.list())).flat()];
   });
   expect(outcomes).toEqual([
     ["audio/webm", true],

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 
 import { codeOf } from "@photo-vault/core";
-import { mimeOf } from "@photo-vault/vault";
+import { inspect, mimeOf } from "@photo-vault/vault";
 import type { GalleryAccess } from "@photo-vault/vault";
 
 import { blobSource } from "./browser/blob-source";
@@ -30,9 +30,16 @@ async function changeFolder(): Promise<GalleryAccess> {
   return gallery.access();
 }
 
+async function typeOf(file: File): Promise<string> {
+  const mime = await mimeOf(blobSource(file));
+  // A voice memo starts as a video does. Only its tracks tell.
+  const doubtful = mime.startsWith("video/") && !file.type.startsWith("video/");
+  return doubtful ? (await inspect(blobSource(file))).mime : mime;
+}
+
 /** The content decides. A broken file that is named like a photo is listed, so its import says why. */
 async function entryOf({ id, file }: { id: string; file: File }): Promise<GalleryEntry[]> {
-  const found = await mimeOf(blobSource(file)).catch(() => "");
+  const found = await typeOf(file).catch(() => "");
   const byName = file.name.startsWith(".") || file.type === "image/svg+xml" ? "" : file.type;
   const broken = file.size === 0 || found === "";
   const mime = broken || found === "application/octet-stream" ? byName : found;
