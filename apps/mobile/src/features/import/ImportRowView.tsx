@@ -35,14 +35,25 @@ const marks = {
 } as const;
 
 export const ImportRowView = memo(function ImportRowView({ row }: { row: ImportRow }) {
-  const styles = useStyles();
-  const { t } = useTranslation(["import", "errors"]);
   const { items, removal } = useVault();
   const { itemId = "" } = row;
   const item = useLibrary(itemId, async () => (itemId ? items.rows([itemId]) : [])).data?.[0];
   const stage = useStore(removal.state, (state) =>
     row.state === "failed" ? "failed" : stageOf({ ...row, state: row.state }, item, state),
   );
+  return <RowFace row={row} stage={stage} />;
+});
+
+/** Apart, since every stored item makes each row ask again, and nearly always for the same stage. */
+const RowFace = memo(function RowFace({
+  row,
+  stage,
+}: {
+  row: ImportRow;
+  stage: keyof typeof marks;
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation(["import", "errors"]);
   const name = row.name ?? t("row.protected");
   const [icon, tone] = marks[stage];
   return (
