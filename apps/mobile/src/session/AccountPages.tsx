@@ -7,7 +7,8 @@ import { signInForm, signUpForm } from "@photo-vault/core";
 import type { SignInForm, SignUpForm } from "@photo-vault/core";
 
 import { Button, useTranslation } from "../kit";
-import { emailInput, FormField, FormPage, submitter } from "./FormPage";
+import { EmailField, NewPasswordField, PasswordField } from "./AccountFields";
+import { FormField, FormPage, submitter } from "./FormPage";
 import { ResetPasswordPage } from "./ResetPasswordPage";
 import { ServerRow } from "./ServerRow";
 
@@ -35,11 +36,9 @@ export function SignUpPage({ body, onSubmit, onBack, children }: PageProps<SignU
       onSubmit={submit}
       onBack={onBack}
     >
-      <FormField
-        {...emailInput}
+      <EmailField
         control={form.control}
         name="email"
-        label={t("email")}
         hint={t("emailHint")}
         onSubmitEditing={() => form.setFocus("username")}
       />
@@ -52,16 +51,7 @@ export function SignUpPage({ body, onSubmit, onBack, children }: PageProps<SignU
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormField
-        secureTextEntry
-        control={form.control}
-        name="password"
-        label={t("password")}
-        hint={t("passwordHint")}
-        autoComplete="new-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
+      <NewPasswordField control={form.control} name="password" onSubmitEditing={submit} />
       <ServerRow />
       {children}
     </FormPage>
@@ -91,22 +81,12 @@ export function SignInPage(props: PageProps<SignInForm> & { title?: string }) {
       onSubmit={submit}
       onBack={props.onBack}
     >
-      <FormField
-        {...emailInput}
+      <EmailField
         control={form.control}
         name="email"
-        label={t("email")}
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormField
-        secureTextEntry
-        control={form.control}
-        name="password"
-        label={t("password")}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
+      <PasswordField control={form.control} name="password" onSubmitEditing={submit} />
       <ServerRow />
       {props.children}
       <Button

@@ -7,13 +7,7 @@ import type { ErrorCode } from "@photo-vault/core";
 
 import { Banner, Button, Field, Screen, Text, useKeys, useTranslation } from "../kit";
 
-export const emailInput = {
-  inputMode: "email",
-  autoComplete: "email",
-  enterKeyHint: "next",
-} as const;
-
-type FormFieldProps<Values extends FieldValues> = ComponentProps<typeof Field> & {
+export type FormFieldProps<Values extends FieldValues> = ComponentProps<typeof Field> & {
   control: Control<Values>;
   name: Path<Values>;
 };

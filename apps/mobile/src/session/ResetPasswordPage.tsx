@@ -6,8 +6,9 @@ import type { ResetPasswordForm, SignInForm } from "@photo-vault/core";
 import { resetPassword } from "@photo-vault/vault";
 
 import { useTranslation } from "../kit";
+import { EmailField, NewPasswordField } from "./AccountFields";
 import { getEngine } from "./engine";
-import { emailInput, FormField, FormPage, submitter } from "./FormPage";
+import { FormField, FormPage, submitter } from "./FormPage";
 
 interface ResetProps {
   email: string;
@@ -17,7 +18,7 @@ interface ResetProps {
 }
 
 export function ResetPasswordPage({ email, onReset, onBack }: ResetProps) {
-  const { t } = useTranslation(["account", "welcome"]);
+  const { t } = useTranslation("account");
   const form = useForm<ResetPasswordForm>({
     resolver: zodResolver(resetPasswordForm),
     defaultValues: { email, recoveryKey: "", newPassword: "" },
@@ -36,11 +37,9 @@ export function ResetPasswordPage({ email, onReset, onBack }: ResetProps) {
       onSubmit={submit}
       onBack={onBack}
     >
-      <FormField
-        {...emailInput}
+      <EmailField
         control={form.control}
         name="email"
-        label={t("welcome:email")}
         onSubmitEditing={() => form.setFocus("recoveryKey")}
       />
       <FormField
@@ -53,14 +52,10 @@ export function ResetPasswordPage({ email, onReset, onBack }: ResetProps) {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("newPassword")}
       />
-      <FormField
-        secureTextEntry
+      <NewPasswordField
         control={form.control}
         name="newPassword"
         label={t("password.next")}
-        hint={t("welcome:passwordHint")}
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={submit}
       />
     </FormPage>

@@ -44,6 +44,7 @@ const doubles: Record<string, object> = {
     Camera: { getCameraPermissionsAsync: refused, requestCameraPermissionsAsync: refused },
     CameraView: View,
   },
+  "expo-clipboard": { setStringAsync: vi.fn(async () => true) },
   "expo-haptics": { selectionAsync: done() },
   "expo-image": { Image: View },
   "expo-keep-awake": { activateKeepAwakeAsync: done(), deactivateKeepAwake: done() },

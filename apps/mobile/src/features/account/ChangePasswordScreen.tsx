@@ -8,12 +8,13 @@ import { changePassword } from "@photo-vault/vault";
 
 import { Button, showStatus, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
+import { NewPasswordField, PasswordField } from "../../session/AccountFields";
 import { getEngine, useEngine, useSession } from "../../session/engine";
-import { FormField, FormPage, submitter } from "../../session/FormPage";
+import { FormPage, submitter } from "../../session/FormPage";
 import { ResetPasswordPage } from "../../session/ResetPasswordPage";
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword">) {
-  const { t } = useTranslation(["account", "welcome"]);
+  const { t } = useTranslation("account");
   const { link, signInAgain } = getEngine();
   const { key } = useSession();
   const email = useEngine((state) => state.profile?.email ?? "");
@@ -49,23 +50,17 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
       onSubmit={submit}
       onBack={navigation.goBack}
     >
-      <FormField
-        secureTextEntry
+      <PasswordField
         control={form.control}
         name="password"
         label={t("password.current")}
-        autoComplete="current-password"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("newPassword")}
       />
-      <FormField
-        secureTextEntry
+      <NewPasswordField
         control={form.control}
         name="newPassword"
         label={t("password.next")}
-        hint={t("welcome:passwordHint")}
-        autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={submit}
       />
       <Button

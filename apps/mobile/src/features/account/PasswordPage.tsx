@@ -4,8 +4,8 @@ import { useForm } from "react-hook-form";
 import { passwordForm } from "@photo-vault/core";
 import type { PasswordForm } from "@photo-vault/core";
 
-import { useTranslation } from "../../kit";
-import { FormField, FormPage, submitter } from "../../session/FormPage";
+import { PasswordField } from "../../session/AccountFields";
+import { FormPage, submitter } from "../../session/FormPage";
 
 interface PasswordPageProps {
   title: string;
@@ -17,7 +17,6 @@ interface PasswordPageProps {
 
 /** Asks for the password before one action, which the title names. */
 export function PasswordPage({ onSubmit, ...page }: PasswordPageProps) {
-  const { t } = useTranslation("welcome");
   const form = useForm<PasswordForm>({
     resolver: zodResolver(passwordForm),
     defaultValues: { password: "" },
@@ -27,15 +26,7 @@ export function PasswordPage({ onSubmit, ...page }: PasswordPageProps) {
   });
   return (
     <FormPage {...page} action={page.title} state={form.formState} onSubmit={submit}>
-      <FormField
-        secureTextEntry
-        control={form.control}
-        name="password"
-        label={t("password")}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
+      <PasswordField control={form.control} name="password" onSubmitEditing={submit} />
     </FormPage>
   );
 }

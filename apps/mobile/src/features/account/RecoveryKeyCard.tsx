@@ -48,6 +48,7 @@ export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: string | null })
           <Button
             icon={Copy}
             label={t("recovery.copy")}
+            testID="recovery-copy"
             style={styles.button}
             onPress={() => copy(recoveryKey)}
           />
