@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { accountOf, Device, TEST_PIN } from "@photo-vault/test-kit";
 import { deleteAccount } from "@photo-vault/vault";
 
+import { contactCode } from "./contact-code.ts";
 import { ChatHost, LocalPush } from "./notifications.ts";
 import { friends, settle, soon, withChat } from "./testing/friends.ts";
 
@@ -25,7 +26,7 @@ test("a contact is found by the whole username only, and no answer holds an e-ma
 
 test("a scan verifies, and a code that does not match changes nothing", async () => {
   const { ada, bob } = await friends();
-  const [code, own] = [await bob.chat.contacts.myCode(), await ada.chat.contacts.myCode()];
+  const [code, own] = [bob, ada].map(({ chat, id }) => contactCode(chat.contacts.get(id)));
   const forged = [...code.split(" ").slice(0, 3), ...own.split(" ").slice(3)].join(" ");
   await expect(ada.chat.contacts.addByCode(forged)).rejects.toThrow("wrongContactCode");
   await expect(ada.chat.contacts.addByCode("https://a.b")).rejects.toThrow("notAContactCode");

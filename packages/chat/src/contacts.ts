@@ -96,10 +96,6 @@ export class Contacts {
     return scanned.id;
   }
 
-  async myCode(): Promise<string> {
-    return contactCode(await this.#vault.people.me());
-  }
-
   /** Takes the very keys that the user was shown. */
   async accept(shown: Person): Promise<void> {
     await this.#vault.people.accept(shown);

@@ -17,6 +17,7 @@ export type VoiceDraft = InboxEntry<{ peerId: string; durationMs: number }>;
 const TEXT = "chat-text";
 const VOICE = "chat-voice";
 const SAVE_MS = 1000;
+const SHORTEST_VOICE_MS = 300;
 
 /** By slot, so that the next unlock waits for what the last lock is still saving. */
 const turns = new WeakMap<Slot, LimitFunction>();
@@ -60,14 +61,17 @@ export class Drafts {
     else this.#save();
   }
 
-  /** Call it as the recorder is told to stop. It works after a lock too, and then returns nothing. */
+  /** Call it as the recorder is told to stop. It works after a lock too. A mere blip is dropped. */
   keepVoice(
     peerId: string,
-    stopping: Promise<{ file: IncomingFile; durationMs: number }>,
+    stopping: Promise<{ file: IncomingFile; durationMs: number } | null>,
   ): Promise<VoiceDraft | undefined> {
     const { slot, localKey, signal } = this.#vault;
     return this.#inTurn(async () => {
-      const { file, durationMs } = await stopping;
+      const recorded = await stopping;
+      if (!recorded) return undefined;
+      const { file, durationMs } = recorded;
+      if (durationMs < SHORTEST_VOICE_MS) return void (await file.release?.());
       const id = await slot.inbox.put(VOICE, [file], { peerId, durationMs });
       await file.release?.();
       if (signal.aborted) return undefined;

@@ -63,6 +63,14 @@ export class History {
     return this.where("peer_id = ? ORDER BY sequence DESC LIMIT ?", [peerId, count]);
   }
 
+  /** The end of a conversation, oldest first, with the messages that it quotes. */
+  async page(peerId: string, count: number) {
+    const messages = (await this.latest(peerId, count)).reverse();
+    const quoted = await this.all(messages.flatMap(({ replyToId }) => replyToId ?? []));
+    for (const [id, message] of quoted) if (message.peerId !== peerId) quoted.delete(id);
+    return { messages, quoted };
+  }
+
   async get(id: string): Promise<Message | undefined> {
     return (await this.where("id = ?", [id]))[0];
   }

@@ -4,5 +4,5 @@ export type { Draft, VoiceDraft } from "./drafts.ts";
 export type { Conversation } from "./history.ts";
 export * from "./model.ts";
 export * from "./notifications.ts";
-export { safetyCode } from "./contact-code.ts";
+export { contactCode, safetyCode } from "./contact-code.ts";
 export type { FileOptions } from "./composer.ts";

@@ -40,12 +40,11 @@ export interface Notices {
 
 /** Opens chat with each unlock of the account's vault, and decides what a notification may say. */
 export class ChatHost {
-  /** The conversation on screen, whose messages need no notification. */
-  watching: string | undefined;
   readonly #engine: Pick<Engine, "state" | "link">;
   readonly #push: LocalPush;
   readonly #notices: Notices;
   readonly #chats = new WeakMap<OpenVault, Promise<Chat>>();
+  readonly #watched = new Set<{ peerId: string }>();
   #preview: Parameters<Notices["show"]>[0];
 
   constructor(engine: Pick<Engine, "state" | "link">, push: LocalPush, notices: Notices) {
@@ -75,6 +74,14 @@ export class ChatHost {
     return opening;
   }
 
+  /** A conversation that is on screen needs no notification. Returns a function that ends this. */
+  watch(peerId: string): () => void {
+    const watch = { peerId };
+    this.#watched.add(watch);
+    this.#notices.clear();
+    return () => void this.#watched.delete(watch);
+  }
+
   #follow(): void {
     const { vault } = this.#engine.state.getState();
     const deviceId = this.#engine.link.access()?.deviceId;
@@ -83,7 +90,8 @@ export class ChatHost {
   }
 
   #arrived(vault: OpenVault, chat: Chat, message: Message): void {
-    if (vault.signal.aborted || this.watching === message.peerId) return;
+    const inView = [...this.#watched].some(({ peerId }) => peerId === message.peerId);
+    if (inView || vault.signal.aborted) return;
     const username = chat.contacts.get(message.peerId)?.username;
     // A notification would outlast a timer.
     const shown = chat.preferences.getState().previews && username && message.timerSec === null;

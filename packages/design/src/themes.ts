@@ -114,3 +114,6 @@ export const tones = [
 ] as const;
 
 export type Tone = (typeof tones)[number] | "onFill";
+
+/** The chat bubbles that a user can choose. Their text is `onPhoto.text` in every theme. */
+export const bubbleFills = { blue: "#2D4BA8", green: "#3A6540", plum: "#7A3F6E", rust: "#9A4524" };

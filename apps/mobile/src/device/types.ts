@@ -99,3 +99,24 @@ export interface SilentCameraProps {
   /** Called once, with null where the camera gave no picture. */
   onShot: (photo: IncomingFile | null) => void;
 }
+
+export interface MessageNotices {
+  /** Replaces the one before it. Without permission it shows nothing. */
+  show(words: AlarmWords, channelName: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Microphone {
+  isAllowed(): Promise<boolean>;
+  request(): Promise<boolean>;
+  /** Lets a voice message sound although the phone is set to silent. */
+  preparePlayback(): Promise<void>;
+  /** Resolves once it is recording, with the function that stops it. Throws `unavailable`. */
+  record(): Promise<() => Promise<IncomingFile>>;
+}
+
+export interface CodeScannerProps {
+  /** Called once, with the text of the first QR code in view. */
+  onCode: (text: string) => void;
+  onFail: () => void;
+}

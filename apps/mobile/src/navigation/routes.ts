@@ -23,6 +23,10 @@ export type Routes = {
   Folder: { albumId: string };
   Document: { itemId: string };
   ShareIn: undefined;
+  Conversation: { peerId: string };
+  AddContact: undefined;
+  Profile: { userId: string };
+  SendToChat: { itemIds: string[] } | { inboxIds: string[] };
   Account: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;

@@ -12,6 +12,7 @@ import { useShareInPrompt } from "../features/share-in/use-share-in-prompt";
 import { TabBar, useFocused, useTranslation } from "../kit";
 import type { TabRoutes } from "../navigation/routes";
 import { useSession } from "../session/engine";
+import { useUnreadCount } from "../session/use-chat";
 import { tabScreens } from "./screens";
 
 type TabName = keyof TabRoutes;
@@ -27,11 +28,13 @@ function Scene({ children }: { children: ReactNode }) {
 
 function InsetTabBar({ state, navigation, descriptors }: BottomTabBarProps) {
   const { t } = useTranslation("shell");
+  const unread = useUnreadCount();
   // A screen gives the bar a style only to hide it, while its selection's actions take the place.
   if (descriptors[state.routes[state.index]?.key ?? ""]?.options.tabBarStyle) return null;
   const tabs = state.routes.map(({ name }, index) => ({
     label: t(`tabs.${name as TabName}`),
     icon: icons[name as TabName],
+    badge: name === "Chats" ? unread : 0,
     selected: index === state.index,
     testID: `tab-${name.toLowerCase()}`,
     onPress: () => navigation.navigate(name),

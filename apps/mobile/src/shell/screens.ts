@@ -7,6 +7,11 @@ import { DeleteAccountScreen } from "../features/account/DeleteAccountScreen";
 import { DevicesScreen } from "../features/account/DevicesScreen";
 import { PlanScreen } from "../features/account/PlanScreen";
 import { RecoveryKeyScreen } from "../features/account/RecoveryKeyScreen";
+import { AddContactScreen } from "../features/chat/AddContactScreen";
+import { ChatsScreen } from "../features/chat/ChatsScreen";
+import { ConversationScreen } from "../features/chat/ConversationScreen";
+import { ProfileScreen } from "../features/chat/ProfileScreen";
+import { SendToChatScreen } from "../features/chat/SendToChatScreen";
 import { DocumentScreen } from "../features/documents/DocumentScreen";
 import { DocumentsScreen } from "../features/documents/DocumentsScreen";
 import { FolderScreen } from "../features/documents/FolderScreen";
@@ -50,6 +55,10 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
   Viewer: { load: () => ViewerScreen, options: { animation: "fade", gestureEnabled: false } },
   Folder: { load: () => FolderScreen },
   Document: { load: () => DocumentScreen },
+  AddContact: { load: () => AddContactScreen },
+  Conversation: { load: () => ConversationScreen },
+  Profile: { load: () => ProfileScreen },
+  SendToChat: { load: () => SendToChatScreen },
   ShareIn: { load: () => ShareInScreen },
   Import: { load: () => ImportScreen },
   ImportProgress: { load: () => ImportProgressScreen },
@@ -72,5 +81,6 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
 export const tabScreens: { [Name in keyof TabRoutes]?: () => ComponentType } = {
   Vault: () => VaultScreen,
   Documents: () => DocumentsScreen,
+  Chats: () => ChatsScreen,
   Settings: () => SettingsScreen,
 };

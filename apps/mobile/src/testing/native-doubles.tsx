@@ -39,6 +39,12 @@ const doubles: Record<string, object> = {
     }),
   },
   "expo-alternate-app-icons": { getAppIconName: () => null, setAlternateAppIcon: done() },
+  "expo-audio": {
+    AudioModule: {},
+    RecordingPresets: { HIGH_QUALITY: {} },
+    getRecordingPermissionsAsync: refused,
+    setAudioModeAsync: done(),
+  },
   "expo-blur": { BlurView: View },
   "expo-camera": {
     Camera: { getCameraPermissionsAsync: refused, requestCameraPermissionsAsync: refused },
@@ -51,6 +57,7 @@ const doubles: Record<string, object> = {
   "expo-localization": { getLocales: () => [{ languageCode: "en", languageTag: "en-GB" }] },
   "expo-notifications": {
     SchedulableTriggerInputTypes: {},
+    dismissNotificationAsync: done(),
     setNotificationHandler: () => {},
     getPermissionsAsync: refused,
     getAllScheduledNotificationsAsync: async () => [],
@@ -67,6 +74,7 @@ const doubles: Record<string, object> = {
   },
   "expo-share-intent": { ShareIntentModule: null, getShareExtensionKey: () => "" },
   "expo-video": { VideoView: View, useVideoPlayer: () => ({ addListener: subscription }) },
+  "react-native-gesture-handler/ReanimatedSwipeable": { default: View },
   "react-native-pdf-renderer": { default: View },
 };
 

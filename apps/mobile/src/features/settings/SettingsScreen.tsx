@@ -4,6 +4,7 @@ import { SignInBanner } from "../../session/SignInBanner";
 import { AccountRows } from "./AccountRows";
 import { LanguageRow, ThemeRow } from "./AppearanceRows";
 import { DemoRows } from "./DemoRows";
+import { NotificationRows } from "./NotificationRows";
 import { OffloadRows } from "./OffloadRows";
 import { PrivacyRows } from "./PrivacyRows";
 
@@ -29,6 +30,7 @@ export function SettingsScreen() {
       <AccountRows />
       <PrivacyRows />
       <OffloadRows />
+      <NotificationRows />
       <Rows title={t("appearance")}>
         <ThemeRow />
         <LanguageRow />

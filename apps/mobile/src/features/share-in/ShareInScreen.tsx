@@ -40,7 +40,7 @@ function useSharedFiles(): SharedFiles {
 
 /** Asks where files from another app go. Left unanswered, it comes back at the next unlock. */
 export function ShareInScreen({ navigation }: ScreenProps<"ShareIn">) {
-  const { t } = useTranslation(["shareIn", "errors", "common"]);
+  const { t } = useTranslation(["shareIn", "chat", "errors", "common"]);
   const vault = useVault();
   const { shareIn } = services();
   const { entries, arriving, refused } = useSharedFiles();
@@ -82,6 +82,16 @@ export function ShareInScreen({ navigation }: ScreenProps<"ShareIn">) {
         label={t("to.documents")}
         onPress={() => saveTo("documents")}
       />
+      {vault.account && (
+        <Button
+          testID="share-in-chat"
+          disabled={busy}
+          label={t("chat:sendToChat")}
+          onPress={() =>
+            navigation.navigate("SendToChat", { inboxIds: entries.map(({ id }) => id) })
+          }
+        />
+      )}
       <Button
         kind="plain"
         testID="share-in-discard"

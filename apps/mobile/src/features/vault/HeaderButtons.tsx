@@ -1,25 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import Eye from "lucide-react-native/icons/eye";
-import EyeOff from "lucide-react-native/icons/eye-off";
 import Plus from "lucide-react-native/icons/plus";
 
 import { IconButton, useTranslation } from "../../kit";
-import { getEngine, useVault } from "../../session/engine";
-import { showMenu, useStealth } from "../../session/library";
+import { useVault } from "../../session/engine";
+import { showMenu } from "../../session/library";
 import { addMenu } from "./menus";
 
-export function StealthButton() {
-  const { t } = useTranslation("vault");
-  const stealth = useStealth();
-  return (
-    <IconButton
-      icon={stealth ? EyeOff : Eye}
-      testID="stealth"
-      label={t(stealth ? "showPreviews" : "hidePreviews")}
-      onPress={() => getEngine().setSecurity({ stealth: !stealth })}
-    />
-  );
-}
+export { StealthButton } from "../../session/StealthButton";
 
 export function AddButton({ albumId }: { albumId: string }) {
   const { t } = useTranslation("vault");

@@ -18,7 +18,7 @@ import {
   useMedia,
   usePreview,
 } from "../../session/library";
-import { Clip } from "./Clip";
+import { Clip } from "../../session/library/Clip";
 import { Notice } from "./Notice";
 
 interface PageProps {

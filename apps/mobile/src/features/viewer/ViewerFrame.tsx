@@ -20,8 +20,8 @@ import {
   useFocused,
   useTranslation,
 } from "../../kit";
+import { Transport } from "../../session/library/Transport";
 import { Stage } from "./Stage";
-import { Transport } from "./Transport";
 
 interface ViewerFrameProps {
   row?: ItemRow;

@@ -4,6 +4,7 @@ import FolderInput from "lucide-react-native/icons/folder-input";
 import Heart from "lucide-react-native/icons/heart";
 import ImageIcon from "lucide-react-native/icons/image";
 import Images from "lucide-react-native/icons/images";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import Share from "lucide-react-native/icons/share";
 import Trash2 from "lucide-react-native/icons/trash-2";
 
@@ -100,6 +101,13 @@ export const itemActions: ItemAction[] = [
     },
   },
   { icon: FolderInput, testID: "action-move", label: () => t("move"), run: move },
+  {
+    icon: MessageCircle,
+    testID: "action-send",
+    label: () => i18n.t("sendToChat", { ns: "chat" }),
+    applies: ({ vault }) => vault.account !== undefined,
+    run: ({ navigation, rows }) => navigation.navigate("SendToChat", { itemIds: idsOf(rows) }),
+  },
   ...documentActions,
   {
     icon: Images,

@@ -1,6 +1,7 @@
 import type { ErrorCode } from "@photo-vault/core";
 
 import account from "./account.json";
+import chat from "./chat.json";
 import common from "./common.json";
 import disguise from "./disguise.json";
 import documents from "./documents.json";
@@ -19,6 +20,7 @@ import welcome from "./welcome.json";
 
 export const en = {
   common,
+  chat,
   shareIn,
   documents,
   account,

@@ -1,0 +1,82 @@
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Mic from "lucide-react-native/icons/mic";
+import { useRef } from "react";
+import type { GestureResponderEvent } from "react-native";
+
+import { radius, size } from "@photo-vault/design";
+
+import { Icon, makeStyles, showError, Tap, useTranslation } from "../../kit";
+import type { useRecording } from "./use-recording";
+
+const HOLD_MS = 500;
+const DISCARD_DISTANCE = 80;
+
+interface RecordButtonProps {
+  recording: ReturnType<typeof useRecording>;
+  onSend: () => Promise<unknown>;
+}
+
+/** Hold to record and let go to send, or slide left to discard. A short tap records hands-free. */
+export function RecordButton({ recording, onSend }: RecordButtonProps) {
+  const styles = useRoundStyles();
+  const { t } = useTranslation("chat");
+  const press = useRef<{ x: number; at: number; began: boolean }>(null);
+  const active = recording.startedAt !== null;
+  const send = () => void onSend().catch(showError);
+
+  function down({ nativeEvent }: GestureResponderEvent) {
+    press.current = { x: nativeEvent.pageX, at: performance.now(), began: !recording.isActive() };
+    recording.start();
+  }
+
+  function up({ nativeEvent }: GestureResponderEvent) {
+    const { current } = press;
+    press.current = null;
+    if (!current) return;
+    if (current.x - nativeEvent.pageX > DISCARD_DISTANCE) recording.discard().catch(showError);
+    else if (!current.began || performance.now() - current.at > HOLD_MS) send();
+  }
+
+  return (
+    <Tap
+      testID="record"
+      aria-label={t(active ? "send" : "voice.record")}
+      accessibilityActions={[{ name: "activate" }]}
+      onAccessibilityAction={() => (recording.isActive() ? send() : recording.start())}
+      pressRetentionOffset={2000}
+      onPressIn={down}
+      onPressOut={up}
+      // With a handler, a browser shows no menu under a held finger.
+      onLongPress={() => {}}
+      style={[styles.round, active && styles.filled]}
+    >
+      <Icon icon={active ? ArrowUp : Mic} size={22} tone={active ? "onFill" : "text"} />
+    </Tap>
+  );
+}
+
+export function SendButton({ onPress }: { onPress: () => void }) {
+  const styles = useRoundStyles();
+  const { t } = useTranslation("chat");
+  return (
+    <Tap
+      testID="send"
+      aria-label={t("send")}
+      onPress={onPress}
+      style={[styles.round, styles.filled]}
+    >
+      <Icon icon={ArrowUp} size={22} tone="onFill" />
+    </Tap>
+  );
+}
+
+const useRoundStyles = makeStyles((colors) => ({
+  round: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+  },
+  filled: { backgroundColor: colors.fill },
+}));
