@@ -65,14 +65,18 @@ interface BubbleProps extends MessageContext {
   /** Looked up on this device, so a quote goes when its message does. */
   quoted: Message | undefined;
   onScrub: (scrubbing: boolean) => void;
+  onPressIn: () => void;
+  /** In a browser, a swipe also ends in a press. */
+  wasSwiped: () => boolean;
 }
 
-export function Bubble({ quoted, onScrub, ...context }: BubbleProps) {
+export function Bubble({ quoted, onScrub, onPressIn, wasSwiped, ...context }: BubbleProps) {
   const styles = useStyles();
   const { t } = useTranslation("chat");
   const { chat, message } = context;
-  const [tap] = useAction(() => press(context));
-  const [hold] = useAction(() => showMessageMenu(context));
+  const [tap] = useAction(() => wasSwiped() || press(context));
+  const [hold] = useAction(() => wasSwiped() || showMessageMenu(context));
+  const presses = { onPressIn, onPress: tap, onLongPress: hold };
   const voice = message.kind === "voice" && !message.oneTime ? message.attachment : null;
   const quote = message.replyToId && (
     <View testID="quote" style={styles.quote}>
@@ -84,7 +88,7 @@ export function Bubble({ quoted, onScrub, ...context }: BubbleProps) {
 
   if (!voice) {
     return (
-      <Tap testID="message" onPress={tap} onLongPress={hold} style={styles.bubble}>
+      <Tap testID="message" {...presses} style={styles.bubble}>
         {quote}
         <MessageBody chat={chat} message={message} />
         <Marks {...context} />
@@ -100,7 +104,7 @@ export function Bubble({ quoted, onScrub, ...context }: BubbleProps) {
         onScrub={onScrub}
         load={async (signal) => playerUrl(await chat.attachments.open(message), voice.mime, signal)}
       />
-      <Tap aria-label={t("kinds.voice")} hitSlop={space.md} onPress={tap} onLongPress={hold}>
+      <Tap aria-label={t("kinds.voice")} hitSlop={space.md} {...presses}>
         <Marks {...context} />
       </Tap>
     </View>
