@@ -3,7 +3,9 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import Timer from "lucide-react-native/icons/timer";
+import { useRef } from "react";
 import { View } from "react-native";
+import type { GestureResponderEvent } from "react-native";
 
 import type { Message } from "@photo-vault/chat";
 import { AppError } from "@photo-vault/core";
@@ -65,18 +67,25 @@ interface BubbleProps extends MessageContext {
   /** Looked up on this device, so a quote goes when its message does. */
   quoted: Message | undefined;
   onScrub: (scrubbing: boolean) => void;
-  onPressIn: () => void;
-  /** In a browser, a swipe also ends in a press. */
-  wasSwiped: () => boolean;
 }
 
-export function Bubble({ quoted, onScrub, onPressIn, wasSwiped, ...context }: BubbleProps) {
+export function Bubble({ quoted, onScrub, ...context }: BubbleProps) {
   const styles = useStyles();
   const { t } = useTranslation("chat");
   const { chat, message } = context;
-  const [tap] = useAction(() => wasSwiped() || press(context));
-  const [hold] = useAction(() => wasSwiped() || showMessageMenu(context));
-  const presses = { onPressIn, onPress: tap, onLongPress: hold };
+  const [tap] = useAction(() => press(context));
+  const [hold] = useAction(() => showMessageMenu(context));
+  const pressedAt = useRef(NaN);
+  const presses = {
+    onPressIn: ({ nativeEvent }: GestureResponderEvent) => (pressedAt.current = nativeEvent.pageX),
+    onLongPress: hold,
+    onPress({ nativeEvent }: GestureResponderEvent) {
+      // In a browser, a swipe also ends in a press.
+      const swiped = Math.abs(nativeEvent.pageX - pressedAt.current) > space.md;
+      pressedAt.current = NaN;
+      if (!swiped) tap();
+    },
+  };
   const voice = message.kind === "voice" && !message.oneTime ? message.attachment : null;
   const quote = message.replyToId && (
     <View testID="quote" style={styles.quote}>

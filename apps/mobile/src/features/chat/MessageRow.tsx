@@ -32,7 +32,6 @@ export function MessageRow({ quoted, startsDay, ...context }: MessageRowProps) {
   const { contact, message } = context;
   const [theme, ownTheme] = [useTheme(), useBubbleTheme(contact.bubbleColour)];
   const swipeable = useRef<SwipeableMethods>(null);
-  const swiped = useRef(false);
   const [scrubbing, setScrubbing] = useState(false);
   const reactions = [message.theirReaction, message.myReaction].filter(Boolean).join(" ");
 
@@ -54,7 +53,6 @@ export function MessageRow({ quoted, startsDay, ...context }: MessageRowProps) {
             <Icon icon={Reply} tone="secondary" />
           </View>
         )}
-        onSwipeableOpenStartDrag={() => (swiped.current = true)}
         onSwipeableWillOpen={() => {
           replyTo(context);
           swipeable.current?.close();
@@ -62,14 +60,7 @@ export function MessageRow({ quoted, startsDay, ...context }: MessageRowProps) {
       >
         <View style={[styles.row, message.outgoing && styles.own]}>
           <ThemeScope value={message.outgoing ? ownTheme : theme}>
-            <Bubble
-              key={message.id}
-              {...context}
-              quoted={quoted}
-              onScrub={setScrubbing}
-              onPressIn={() => (swiped.current = false)}
-              wasSwiped={() => swiped.current}
-            />
+            <Bubble key={message.id} {...context} quoted={quoted} onScrub={setScrubbing} />
           </ThemeScope>
           {reactions ? (
             <View testID="reactions" style={styles.reactions}>
