@@ -11,8 +11,11 @@ export const toText = utf8.encode;
 /** Bytes that can be read in any order without holding them all in memory. */
 export interface ByteSource {
   readonly size: number;
-  /** Returns fewer bytes than asked only where the data ends. Calls may overlap. */
-  read(offset: number, length: number): Promise<Uint8Array>;
+  /**
+   * Returns fewer bytes than asked only where the data ends. Calls may overlap. `spent` hands back
+   * an earlier result that the caller is done with, whose memory the source may use again.
+   */
+  read(offset: number, length: number, spent?: Uint8Array): Promise<Uint8Array>;
   close(): Promise<void>;
   /** The same bytes as a phone file or a browser Blob, where one exists, so decoders need no copy. */
   readonly uri?: string;
@@ -20,8 +23,11 @@ export interface ByteSource {
 }
 
 export interface ByteSink {
-  /** Appends. One call at a time; the caller leaves `bytes` unchanged afterwards. */
-  write(bytes: Uint8Array): Promise<void>;
+  /**
+   * Appends. One call at a time; the caller leaves `bytes` unchanged afterwards. With `givenAway`
+   * nobody will read them again either, so the sink may free their memory.
+   */
+  write(bytes: Uint8Array, givenAway?: boolean): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -46,8 +52,13 @@ export function sourceOf(bytes: Uint8Array): ByteSource {
 }
 
 /** Reads a range that must lie inside the source: a short read is a fault, never an end. */
-export async function readExactly(source: ByteSource, offset: number, length: number) {
-  const bytes = await source.read(offset, length);
+export async function readExactly(
+  source: ByteSource,
+  offset: number,
+  length: number,
+  spent?: Uint8Array,
+) {
+  const bytes = await source.read(offset, length, spent);
   if (bytes.length !== length) throw new AppError("unreadable");
   return bytes;
 }

@@ -16,7 +16,7 @@ export interface Argon2Cost {
 }
 
 export interface Hasher {
-  /** One call at a time. */
+  /** One call at a time. Once it resolves, `bytes` may change. */
   update(bytes: Uint8Array): Promise<void>;
   digest(): Promise<Uint8Array>;
 }

@@ -53,10 +53,10 @@ export async function sealFile(
   const key = frameKey(file, header);
   const frames = frameCount(source.size);
   const hasher = crypto.createSha256(source.size);
-  const read = async (index: number) => {
+  const read = async (index: number, spent?: Uint8Array) => {
     const offset = index * FRAME_BYTES;
     if (index < frames)
-      return readExactly(source, offset, Math.min(FRAME_BYTES, source.size - offset));
+      return readExactly(source, offset, Math.min(FRAME_BYTES, source.size - offset), spent);
     // A source that goes on past its stated size would otherwise be stored cut short.
     const rest = await source.read(source.size, 1);
     if (rest.length > 0) throw new AppError("unreadable");
@@ -65,19 +65,22 @@ export async function sealFile(
 
   let plain = await read(0);
   let sealed = header;
+  // Leaving each frame to the garbage collector would cost more than encrypting it.
+  let spent: Uint8Array | undefined;
   for (let index = 0; index < frames; index++) {
     stopIfAborted(signal);
-    const count = plain.length;
+    const frame = plain;
     // Reading the next frame and writing the last one overlap with sealing this one.
     [, plain, sealed] = await Promise.all([
-      sink.write(sealed),
-      read(index + 1),
-      crypto.encrypt(key, frameNonce(index, frames), plain, header),
-      hasher.update(plain),
+      sink.write(sealed, sealed !== header),
+      read(index + 1, spent),
+      crypto.encrypt(key, frameNonce(index, frames), frame, header),
+      hasher.update(frame),
     ]);
-    onBytes?.(count);
+    spent = frame;
+    onBytes?.(frame.length);
   }
-  await sink.write(sealed);
+  await sink.write(sealed, true);
   return toHex(await hasher.digest());
 }
 

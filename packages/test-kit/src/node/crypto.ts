@@ -1,28 +1,22 @@
-import { argon2, createCipheriv, createDecipheriv, createHash, randomFillSync, subtle } from "node:crypto";
+import { argon2, createCipheriv, createDecipheriv, createHash, randomFillSync } from "node:crypto";
 import { promisify } from "node:util";
 
 import { AppError, KEY_BYTES, TAG_BYTES } from "@photo-vault/core";
 import type { CryptoPort } from "@photo-vault/core";
 
-import { plainBytes } from "./bytes.ts";
+import { free, plainBytes } from "./bytes.ts";
 
-type Bytes = Uint8Array<ArrayBuffer>;
-
-/** From here on the thread pool pays, and leaves the main thread to the hashing. */
-const OFF_THREAD_BYTES = 256 * 1024;
 const gcmOptions = { authTagLength: TAG_BYTES };
 
 export const nodeCrypto: CryptoPort = {
   randomBytes: (length) => randomFillSync(new Uint8Array(length)),
 
   async encrypt(key, nonce, plain, context) {
-    if (plain.length >= OFF_THREAD_BYTES) {
-      const imported = await subtle.importKey("raw", key as Bytes, "AES-GCM", false, ["encrypt"]);
-      const mode = { name: "AES-GCM", iv: nonce as Bytes, additionalData: context as Bytes };
-      return new Uint8Array(await subtle.encrypt(mode, imported, plain as Bytes));
-    }
     const cipher = createCipheriv("aes-256-gcm", key, nonce, gcmOptions).setAAD(context);
-    return plainBytes(Buffer.concat([cipher.update(plain), cipher.final(), cipher.getAuthTag()]));
+    const body = cipher.update(plain);
+    const sealed = Buffer.concat([body, cipher.final(), cipher.getAuthTag()]);
+    free(body);
+    return plainBytes(sealed);
   },
 
   async decrypt(key, nonce, sealed, context) {

@@ -6,6 +6,8 @@ import { AppError, withOpen } from "@photo-vault/core";
 import type { ByteSink, ByteSource, ErrorCode } from "@photo-vault/core";
 import type { Files } from "@photo-vault/vault";
 
+import { free } from "./bytes.ts";
+
 const WRITE_BEHIND_BYTES = 32 * 1024 ** 2;
 
 const causes: Record<string, ErrorCode> = {
@@ -23,8 +25,11 @@ export async function openDiskFile(path: string): Promise<ByteSource> {
   const { size } = await handle.stat();
   return {
     size,
-    async read(offset, length) {
-      const bytes = new Uint8Array(Buffer.allocUnsafeSlow(length).buffer);
+    async read(offset, length, spent) {
+      const bytes =
+        spent && spent.length >= length
+          ? spent.subarray(0, length)
+          : new Uint8Array(Buffer.allocUnsafeSlow(length).buffer);
       let filled = 0;
       while (filled < length) {
         const { bytesRead } = await handle
@@ -44,9 +49,10 @@ function sinkOver(handle: FileHandle): ByteSink {
   let unflushed = 0;
   let flushing = Promise.resolve();
   return {
-    async write(bytes) {
+    async write(bytes, givenAway) {
       await handle.writeFile(bytes).catch(translate);
       unflushed += bytes.length;
+      if (givenAway) free(bytes);
       if (unflushed < WRITE_BEHIND_BYTES) return;
       unflushed = 0;
       flushing = flushing.then(() => handle.datasync());

@@ -1,6 +1,7 @@
-import type { PDFObject } from "pdf-lib";
 // oxlint-disable-next-line typescript/triple-slash-reference
 /// <reference path="./pdf-lib.d.ts" />
+
+import type { PDFObject } from "pdf-lib";
 import {
   PDFArray,
   PDFDict,
