@@ -2,7 +2,6 @@ import { makeJpeg } from "@photo-vault/test-kit";
 
 import {
   accountOf,
-  confirmPin,
   enterPin,
   expect,
   findPlaintext,
@@ -109,14 +108,15 @@ test("a disguise opens first, calculates, and gives way to a long press on its t
   await expect(device.text("Passed")).toHaveCount(6);
 });
 
-test("a demo becomes an account with its items, and the password then resets the PIN", async ({
+test("a demo becomes an account with its items, locks in the background, and the password resets the PIN", async ({
   device,
 }) => {
   await startDemo(device);
   await importPhoto(device);
   await device.id("tab-settings").click();
   await device.id("demo-sign-up").click();
-  await confirmPin(device);
+  await device.id("second-auth").waitFor();
+  await device.page.keyboard.type("2580\n", { delay: 20 });
   const { email, password, username } = accountOf("ada");
   for (const [id, value] of Object.entries({ email, password, username }))
     await device.id(id).fill(value);
@@ -124,7 +124,12 @@ test("a demo becomes an account with its items, and the password then resets the
   await device.id("submit").click();
   await expect(device.id("album-tile")).toHaveAccessibleName("Imported, 1 item, Synced");
 
-  await device.page.reload();
+  await device.page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
   await device.id("forgot-pin").click();
   for (const [id, value] of Object.entries({ email, password })) await device.id(id).fill(value);
   await device.id("submit").click();

@@ -10,6 +10,7 @@ const app = join(root, "apps/mobile");
 const project = join(root, "node_modules/.cache/native-projects");
 const read = (path) => readFileSync(resolve(project, path), "utf8");
 const manifest = () => read("android/app/src/main/AndroidManifest.xml");
+const disguises = ["Calculator", "Notes", "Weather", "Clock", "Compass"];
 const clean = () => rmSync(project, { recursive: true, force: true });
 
 beforeAll(() => {
@@ -94,6 +95,24 @@ describe("Android", () => {
     expect(existsSync(join(project, "android/app/google-services.json"))).toBe(false);
   });
 
+  test("has five disguises, each with its own name and icon, that take shares and links too", () => {
+    const filtersIn = (xml) => xml.match(/<intent-filter.*?<\/intent-filter>/gs);
+    const main = /<activity android:name="\.MainActivity".*?<\/activity>/s.exec(manifest())[0];
+    const aliases = manifest().match(/<activity-alias.*?<\/activity-alias>/gs);
+    expect(aliases).toHaveLength(5);
+    for (const [index, disguise] of disguises.entries()) {
+      const name = disguise.toLowerCase();
+      expect(aliases[index]).toContain(`android:label="@string/disguise_${name}"`);
+      expect(aliases[index]).toContain('android:enabled="false"');
+      expect(filtersIn(aliases[index])).toEqual(filtersIn(main));
+      expect(read("android/app/src/main/res/values/disguises.xml")).toContain(`>${disguise}<`);
+      expect(read(`android/app/src/main/res/mipmap-anydpi-v26/ic_launcher_${name}.xml`)).toContain(
+        name,
+      );
+    }
+    expect(main).toContain('"android.intent.action.SEND"');
+  });
+
   test("receives one shared file or many", () => {
     expect(manifest()).toContain('"android.intent.action.SEND"');
     expect(manifest()).toContain('"android.intent.action.SEND_MULTIPLE"');
@@ -120,6 +139,18 @@ describe("iOS", () => {
   test("shows no files to the Files app, runs nothing in the background and takes no push", () => {
     expect(info()).not.toMatch(/UIFileSharingEnabled|UIBackgroundModes/);
     expect(read("ios/PhotoVault/PhotoVault.entitlements")).not.toMatch(/aps-environment|icloud/);
+  });
+
+  test("has the five disguises' icons", () => {
+    const names = /ALTERNATE_APPICON_NAMES = (.*?);/s.exec(
+      read("ios/PhotoVault.xcodeproj/project.pbxproj"),
+    )[1];
+    for (const name of disguises) {
+      expect(names).toContain(name);
+      expect(read(`ios/PhotoVault/Images.xcassets/${name}.appiconset/Contents.json`)).toContain(
+        ".png",
+      );
+    }
   });
 
   test("has a share extension in the app's group", () => {

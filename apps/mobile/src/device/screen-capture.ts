@@ -13,7 +13,9 @@ export const screenCapture: ScreenCapture = {
   block: preventScreenCaptureAsync,
   allow: allowScreenCaptureAsync,
   async hideFromSwitcher() {
-    if (Platform.OS === "ios") await enableAppSwitcherProtectionAsync(1);
+    await (Platform.OS === "ios"
+      ? enableAppSwitcherProtectionAsync(1)
+      : vaultDevice?.hideFromRecents());
   },
   isRecorded: async () => (await vaultDevice?.isScreenRecorded()) ?? false,
   onRecording(listener) {

@@ -1,6 +1,7 @@
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import Delete from "lucide-react-native/icons/delete";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import type { ComponentRef } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { radius, size, space } from "@photo-vault/design";
@@ -48,7 +49,17 @@ export function PinPad({ onSubmit, notice, disabled }: PinPadProps) {
   }
   const erase = () => setPin((typed) => typed.slice(0, -1));
 
-  const digitKeys = Object.fromEntries(DIGITS.map((digit) => [digit, () => type(digit)]));
+  // Enter presses whatever has the focus, so typing moves it to the key that submits.
+  const enterKey = useRef<ComponentRef<typeof View>>(null);
+  const [keystrokes, setKeystrokes] = useState(0);
+  useEffect(() => {
+    if (keystrokes > 0) enterKey.current?.focus();
+  }, [keystrokes]);
+  const typeByKeyboard = (digit: string) => () => {
+    type(digit);
+    setKeystrokes((count) => count + 1);
+  };
+  const digitKeys = Object.fromEntries(DIGITS.map((digit) => [digit, typeByKeyboard(digit)]));
   useKeys(off ? {} : { ...digitKeys, Backspace: erase, Enter: submit });
 
   const digitKey = (digit: string) => (
@@ -100,6 +111,7 @@ export function PinPad({ onSubmit, notice, disabled }: PinPadProps) {
         </Tap>
         {digitKey("0")}
         <Tap
+          ref={enterKey}
           testID="key-enter"
           aria-label={t("enter")}
           disabled={off}

@@ -1,4 +1,4 @@
-import { act, configure, render, screen, userEvent } from "@testing-library/react-native";
+import { act, cleanup, configure, render, screen, userEvent } from "@testing-library/react-native";
 import { onTestFinished } from "vitest";
 
 import { getEngine, startEngine } from "../session/engine";
@@ -13,7 +13,10 @@ export const testPin = "2580";
 /** The whole app at Welcome, over the real engine. The device is wiped when the test ends. */
 export async function renderApp() {
   const engine = await startEngine();
-  onTestFinished(() => engine.wipe());
+  onTestFinished(async () => {
+    await cleanup();
+    await engine.wipe();
+  });
   await render(<App />);
   await screen.findByTestId("welcome-demo");
   return engine;

@@ -24,7 +24,7 @@ export function nativeModuleDouble(handset: Handset) {
   const both = {
     flush: call((uris: string[]) => uris.forEach((uri) => note(handset.flushed, uri))),
   };
-  if (!handset.ios) return both;
+  if (!handset.ios) return { ...both, hideFromRecents: call(() => {}) };
   return {
     ...both,
     temporaryFolder: () => uriOf(handset.path("tmp")),
