@@ -14,7 +14,7 @@ test("hold and drag selects without scrolling; the selection moves, goes and com
   device,
 }) => {
   await startDemo(device);
-  await importAndOpen(device, madePhotos(24));
+  await importAndOpen(device, madePhotos(48));
   const touch = await fingers(device);
   const tiles = device.id("item-tile");
   const [second, eighth] = [await centreOf(tiles.nth(1)), await centreOf(tiles.nth(7))];
@@ -34,18 +34,25 @@ test("hold and drag selects without scrolling; the selection moves, goes and com
   await expect(device.text("A name needs 1 to 60 characters.")).toBeVisible();
   await device.id("prompt").fill("<b>Ελλάδα</b> 🏖");
   await device.page.keyboard.press("Enter");
-  await expect(device.text("17 items")).toBeVisible();
+  await expect(device.text("41 items")).toBeVisible();
 
   await device.id("select").click();
   await device.id("select-all").click();
   await device.id("action-delete").click();
   await device.button("Undo").click();
-  await expect(device.text("17 items")).toBeVisible();
+  await expect(device.text("41 items")).toBeVisible();
 
   const before = await centreOf(tiles.nth(7));
   await device.page.mouse.move(before.x, before.y);
   await device.page.mouse.wheel(0, 60);
   await expect.poll(async () => (await centreOf(tiles.nth(7))).y).toBeLessThan(before.y);
+
+  // Behind the viewer the grid keeps its place, and does not take to drawing every tile.
+  await tiles.nth(7).click();
+  await expect(device.id("viewer-original")).toBeVisible();
+  expect(await device.page.getByTestId("item-tile").count()).toBeLessThan(41);
+  await device.id("back").click();
+  expect((await centreOf(tiles.nth(7))).y).toBeLessThan(before.y);
 
   await device.id("back").click();
   await expect(device.id("album-tile").last()).toHaveAccessibleName("<b>Ελλάδα</b> 🏖, 7 items");

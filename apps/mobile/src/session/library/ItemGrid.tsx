@@ -17,6 +17,8 @@ import { useDragSelect } from "./use-drag-select";
 import { useTouchHold } from "./use-touch-hold";
 
 const JUMP_FROM_ITEMS = 60;
+/** Two lines. Each more is three previews to decrypt after every jump. */
+const DRAW_AHEAD = 250;
 const NO_ANCHORING = { disabled: true };
 
 interface ItemGridProps {
@@ -100,6 +102,7 @@ export function ItemGrid(props: ItemGridProps) {
           data={layout.lines}
           getItemType={(line) => (line.months ? "headings" : "tiles")}
           renderItem={({ item }) => (item.months ? renderHeadings(item.months) : renderTiles(item))}
+          drawDistance={DRAW_AHEAD}
           stickyHeaderIndices={headings}
           maintainVisibleContentPosition={NO_ANCHORING}
           ListHeaderComponent={props.header}

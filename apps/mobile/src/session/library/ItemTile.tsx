@@ -3,7 +3,6 @@ import CircleDot from "lucide-react-native/icons/circle-dot";
 import Heart from "lucide-react-native/icons/heart";
 import Play from "lucide-react-native/icons/play";
 import { memo } from "react";
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { onPhoto, radius, space } from "@photo-vault/design";
@@ -40,12 +39,12 @@ const selectionState = (selected?: boolean) => ({
   "aria-pressed": selected,
 });
 
-function Mark({ icons = [], text }: { icons?: (Glyph | false)[]; text?: string }): ReactNode {
+function Mark({ icons, text, right }: { icons: (Glyph | false)[]; text?: string; right?: true }) {
   const styles = useStyles();
   const shown = icons.filter((icon) => icon !== false);
-  if (shown.length === 0 && !text) return <View />;
+  if (shown.length === 0 && !text) return null;
   return (
-    <View style={styles.mark}>
+    <View pointerEvents="none" style={[styles.mark, right ? styles.right : styles.left]}>
       {shown.map((icon, index) => (
         <Icon key={index} icon={icon} size={12} color={onPhoto.text} filled={icon === Heart} />
       ))}
@@ -82,13 +81,12 @@ export const ItemTile = memo(function ItemTile(props: ItemTileProps) {
       style={{ width: edge, height: edge }}
     >
       <Thumbnail id={row.id} />
-      <View pointerEvents="none" style={styles.marks}>
-        <Mark icons={[showSync && syncIcons[row.syncState], row.favourite && Heart]} text={note} />
-        <Mark
-          icons={[row.type === "live" && CircleDot, row.type === "video" && !durationMs && Play]}
-          text={durationMs ? formatDuration(durationMs) : undefined}
-        />
-      </View>
+      <Mark icons={[showSync && syncIcons[row.syncState], row.favourite && Heart]} text={note} />
+      <Mark
+        right
+        icons={[row.type === "live" && CircleDot, row.type === "video" && !durationMs && Play]}
+        text={durationMs ? formatDuration(durationMs) : undefined}
+      />
       {selected && <View pointerEvents="none" style={[StyleSheet.absoluteFill, styles.outline]} />}
       {selecting && (
         <View style={[styles.tick, selected && styles.ticked]}>
@@ -100,18 +98,12 @@ export const ItemTile = memo(function ItemTile(props: ItemTileProps) {
 });
 
 const useStyles = makeStyles((colors) => ({
-  marks: {
-    position: "absolute",
-    left: space.xs,
-    right: space.xs,
-    bottom: space.xs,
-    flexDirection: "row",
-    justifyContent: "space-between",
-    gap: space.xs,
-  },
+  left: { left: space.xs, maxWidth: "60%" },
+  right: { right: space.xs },
   mark: {
+    position: "absolute",
+    bottom: space.xs,
     minHeight: 18,
-    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
