@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space } from "@photo-vault/design";
 
 import type { Action } from "./Button";
-import { Icon } from "./Icon";
+import { Icon, Spinner } from "./Icon";
 import type { Glyph } from "./Icon";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
@@ -22,7 +22,7 @@ export interface BarItem extends Action {
 
 function BarButton({ item, role }: { item: BarItem; role: "tab" | "button" }) {
   const styles = useStyles();
-  const [run] = useAction(item.onPress);
+  const [run, busy] = useAction(item.onPress);
   const isTab = role === "tab";
   const tone = isTab && !item.selected ? "secondary" : "text";
   return (
@@ -35,7 +35,7 @@ function BarButton({ item, role }: { item: BarItem; role: "tab" | "button" }) {
       style={styles.button}
     >
       {isTab && item.selected && <View style={styles.marker} />}
-      <Icon icon={item.icon} tone={tone} filled={!isTab && item.selected} />
+      {busy ? <Spinner /> : <Icon icon={item.icon} tone={tone} filled={!isTab && item.selected} />}
       <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {item.label}
       </Text>

@@ -18,6 +18,8 @@ export const recordContext = (id: string) => `record/${id}`;
 /** Reads and writes sealed records, and tells whoever listens that something changed. */
 export class Records {
   readonly changes = createStore(() => ({ revision: 0 }));
+  /** The ids of the last small `change`, so that a long list can show it before reading itself again. */
+  readonly edited = createStore(() => ({ ids: [] as readonly string[] }));
   /** Whatever reads a record in order to write it takes its turn here. Not re-entrant. */
   readonly inTurn = pLimit(1);
   /**
@@ -118,6 +120,7 @@ export class Records {
         );
       });
     }
+    if (ids.length <= RECORDS_PER_COMMIT) this.edited.setState({ ids });
   }
 
   /** Deletes those of the records that meet `condition` when their turn comes, and their files. */

@@ -56,6 +56,17 @@ test("a change elsewhere leaves the very same rows, so nothing is drawn again", 
   expect(rows()).toBe(before);
 });
 
+test("a delete far down shows without waiting for the pages before it", async () => {
+  const { device, rows } = await followedList(400);
+  const last = rows().at(-1).id;
+  vi.spyOn(device.vault.items, "page").mockReturnValue(new Promise(() => {}));
+
+  await device.vault.trash.add([last]);
+
+  await until(() => expect(rows()).toHaveLength(399));
+  expect(rows().at(-1).id).not.toBe(last);
+});
+
 test("a list that is emptied ends empty", async () => {
   const { device, rows } = await followedList(151);
   await device.vault.trash.add(rows().map(({ id }) => id));

@@ -55,6 +55,14 @@ export interface ItemListState {
 const comesAfter = (row: ItemRow, cursor: ItemRow) =>
   row.sortTime < cursor.sortTime || (row.sortTime === cursor.sortTime && row.id < cursor.id);
 
+function indexAfter(rows: readonly ItemRow[], cursor: ItemRow): number {
+  const index = rows.findIndex((row) => comesAfter(row, cursor));
+  return index === -1 ? rows.length : index;
+}
+
+const matches = (row: ItemRow, { albumIds, favourite }: ItemQuery) =>
+  row.deletedAt === null && albumIds.includes(row.albumId) && (row.favourite || !favourite);
+
 const isSame = (a: ItemRow, b: ItemRow | undefined) =>
   a.id === b?.id &&
   a.albumId === b.albumId &&
@@ -63,10 +71,9 @@ const isSame = (a: ItemRow, b: ItemRow | undefined) =>
   a.syncHold === b.syncHold;
 
 /** Puts a fresh page in place of the stretch that it covers. The same array if nothing changed. */
-function withPage(rows: readonly ItemRow[], start: number, page: ItemRow[], isLast: boolean) {
-  const cursor = isLast ? undefined : page.at(-1);
-  let end = start;
-  while (end < rows.length && !(cursor && comesAfter(rows[end] as ItemRow, cursor))) end += 1;
+function withPage(rows: readonly ItemRow[], page: ItemRow[], after?: ItemRow, upTo?: ItemRow) {
+  const start = after ? indexAfter(rows, after) : 0;
+  const end = upTo ? indexAfter(rows, upTo) : rows.length;
   const same = end - start === page.length && page.every((row, i) => isSame(row, rows[start + i]));
   return same ? rows : rows.slice(0, start).concat(page, rows.slice(end));
 }
@@ -84,7 +91,7 @@ export class ItemList {
   readonly #library: Library;
   readonly #query: ItemQuery;
   #followers = 0;
-  #stop: (() => void) | undefined;
+  #stops: (() => void)[] = [];
 
   constructor(library: Library, query: ItemQuery) {
     this.#library = library;
@@ -94,17 +101,30 @@ export class ItemList {
   /** Keeps the list current until the returned function is called. Followers share the work. */
   follow(): () => void {
     if (this.#followers++ === 0) {
-      this.#stop = followChanges(this.#library, (wanted) =>
-        this.#read(wanted).catch((error: unknown) => this.state.setState({ error })),
-      );
+      const fail = (error: unknown) => this.state.setState({ error });
+      this.#stops = [
+        followChanges(this.#library, (wanted) => this.#read(wanted).catch(fail)),
+        this.#library.records.edited.subscribe(({ ids }) => void this.#patch(ids).catch(fail)),
+      ];
     }
     return () => {
-      if (--this.#followers === 0) this.#stop?.();
+      if (--this.#followers === 0) for (const stop of this.#stops) stop();
     };
   }
 
+  /** What the user just did shows at once, however far down the list it is. */
+  async #patch(ids: readonly string[]): Promise<void> {
+    const fresh = new Map((await this.#library.items.rows(ids)).map((row) => [row.id, row]));
+    const { rows } = this.state.getState();
+    if (!rows?.some(({ id }) => fresh.has(id))) return;
+    this.state.setState({
+      rows: rows
+        .map((row) => fresh.get(row.id) ?? row)
+        .filter((row) => !fresh.has(row.id) || matches(row, this.#query)),
+    });
+  }
+
   async #read(wanted: () => boolean): Promise<void> {
-    let start = 0;
     let cursor: ItemRow | undefined;
     for (let limit = FIRST_PAGE; ; limit = LATER_PAGE) {
       const page = await this.#library.items.page(this.#query, limit, cursor);
@@ -112,12 +132,11 @@ export class ItemList {
       const isLast = page.length < limit;
       const { rows, complete } = this.state.getState();
       this.state.setState({
-        rows: withPage(rows ?? [], start, page, isLast),
+        rows: withPage(rows ?? [], page, cursor, isLast ? undefined : page.at(-1)),
         complete: complete || isLast,
         error: null,
       });
       if (isLast) return;
-      start += page.length;
       cursor = page.at(-1);
       // A database that answers at once would otherwise leave no turn for drawing.
       await new Promise((resolve) => setTimeout(resolve, 0));

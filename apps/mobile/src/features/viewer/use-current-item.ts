@@ -11,8 +11,8 @@ const NO_ALBUMS = { albumIds: [] };
 export function useCurrentItem({ itemId, query }: Routes["Viewer"]) {
   const [place, setPlace] = useState({ id: itemId, index: 0 });
   const list = useItemList(query ?? NO_ALBUMS);
-  // Read on its own too, since a long list takes a moment to show a change.
-  const own = useLibrary(place.id, ({ items }) => items.rows([place.id]));
+  // Without a query there is only this one item.
+  const own = useLibrary(place.id, async ({ items }) => (query ? [] : items.rows([place.id])));
   const rows = useMemo(
     () => (query ? list.rows : own.data?.filter((row) => row.deletedAt === null)),
     [query, list.rows, own.data],
@@ -24,7 +24,7 @@ export function useCurrentItem({ itemId, query }: Routes["Viewer"]) {
   if (listed && (listed.id !== place.id || index !== place.index))
     setPlace({ id: listed.id, index });
   return {
-    row: listed && (own.data?.find(({ id }) => id === listed.id) ?? listed),
+    row: listed,
     previous: rows?.[index - 1],
     next: listed && rows?.[index + 1],
     isGone: settled && !listed,

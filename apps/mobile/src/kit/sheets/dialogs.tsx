@@ -1,4 +1,4 @@
-import { Fragment, useState } from "react";
+import { Fragment, useRef, useState } from "react";
 import type { ReactNode } from "react";
 import { create } from "zustand";
 
@@ -113,18 +113,20 @@ interface TextQuestion {
 
 function Prompt({ say, ...question }: TextQuestion & { say: (text: string | null) => void }) {
   const { initial = "", secure } = question;
-  const [text, setText] = useState(initial);
+  // The portal draws a frame late, so a quick Enter would submit stale state.
+  const text = useRef(initial);
+  const [edited, setEdited] = useState(false);
   const [error, setError] = useState<string>();
   const [submit, busy] = useAction(async () => {
     try {
-      await question.submit?.(text);
-      say(text);
+      await question.submit?.(text.current);
+      say(text.current);
     } catch (failure) {
       setError(errorText(failure));
     }
   });
   return (
-    <Sheet title={question.title} sticky={text !== initial} onClose={() => say(null)}>
+    <Sheet title={question.title} sticky={edited} onClose={() => say(null)}>
       {question.body ? <Text tone="secondary">{question.body}</Text> : null}
       <Field
         autoFocus
@@ -139,7 +141,11 @@ function Prompt({ say, ...question }: TextQuestion & { say: (text: string | null
         defaultValue={initial}
         error={error}
         submitBehavior="submit"
-        onChangeText={setText}
+        onChangeText={(typed) => {
+          text.current = typed;
+          setEdited(typed !== initial);
+          setError(undefined);
+        }}
         onSubmitEditing={submit}
       />
       <Button
