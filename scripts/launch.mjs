@@ -1,9 +1,7 @@
 // What `npm start`, `npm test` and the other root scripts run. It works on a bare clone.
-import { spawn } from "node:child_process";
-import { once } from "node:events";
 import { join } from "node:path";
 
-import { provideTestPrograms, provideToolchain, root } from "./toolchain.mjs";
+import { provideTestPrograms, provideToolchain, root, runInTurn } from "./toolchain.mjs";
 
 const [task, ...args] = process.argv.slice(2);
 
@@ -30,6 +28,8 @@ const tasks = {
   "test:removal": {
     steps: [["env", "SCHEDULES=10000", "vitest", "run", "packages/vault/src/removal/simulation"]],
   },
+  "test:package": { isTest: true, steps: [["playwright", "test", "-c", "tests/package", ...args]] },
+  prepare: { steps: [buildWeb, ["node", "scripts/build-package.ts"]] },
   bench: { isTest: true, steps: [buildWeb, ["node", "tests/bench/run.ts", ...args]] },
 };
 
@@ -37,11 +37,4 @@ provideToolchain();
 if (tasks[task].isTest) provideTestPrograms();
 process.env.VAULT_WEB_DIR ??= join(root, "apps/mobile/dist/web");
 
-let running;
-for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => running.kill(signal));
-
-for (const [command, ...rest] of tasks[task].steps) {
-  running = spawn(command, rest, { cwd: root, stdio: "inherit" });
-  const [status] = await once(running, "exit");
-  if (status !== 0 || running.killed) process.exit(status ?? 1);
-}
+await runInTurn(tasks[task].steps, root);

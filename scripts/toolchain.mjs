@@ -1,5 +1,6 @@
 // Runs on Node 20 with nothing installed, so it uses only what Node brings.
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { delimiter, dirname, join, resolve } from "node:path";
 
@@ -9,41 +10,48 @@ const toolchain = join(root, ".toolchain");
 const read = (file) => readFileSync(join(root, file), "utf8").trim();
 const versionOf = (command) => spawnSync(command, ["--version"]).stdout?.toString().trim() ?? "";
 
-export const isInstalled = (command) => !spawnSync(command, ["-h"], { stdio: "ignore" }).error;
+const isInstalled = (command) => !spawnSync(command, ["-h"], { stdio: "ignore" }).error;
 
-export function fail(message) {
+function fail(message) {
   console.error(message);
   process.exit(1);
 }
 
-export function mustRun(command, ...args) {
+function mustRun(command, ...args) {
   const { status } = spawnSync(command, args, { cwd: root, stdio: "inherit" });
   if (status !== 0) fail(`This failed: ${command} ${args.join(" ")}`);
 }
 
-function provideNode() {
-  const [major, minor] = versionOf("node").slice(1).split(".").map(Number);
-  if (major > 24 || (major === 24 && minor >= 7)) return;
+/** Runs the commands one after another, passing signals on, and exits with the first that fails. */
+export async function runInTurn(commands, cwd) {
+  let running;
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => running.kill(signal));
+  for (const [command, ...args] of commands) {
+    running = spawn(command, args, { cwd, stdio: "inherit" });
+    const [status] = await once(running, "exit");
+    if (status !== 0 || running.killed) process.exit(status ?? 1);
+  }
+}
+
+/** The path of a Node that is new enough: the running one, or else one installed into `folder`. */
+export function provideNode(folder) {
+  const [major, minor] = process.versions.node.split(".").map(Number);
+  if (major > 24 || (major === 24 && minor >= 7)) return process.execPath;
+  const node = join(folder, "bin/node");
+  const version = read(".node-version");
+  if (versionOf(node).startsWith(`v${version}`)) return node;
   if (!isInstalled("micromamba")) {
     fail("Install Node 24.7 or newer (https://nodejs.org), or micromamba, and try again.");
   }
-  const nodejs = `nodejs=${read(".node-version")}`;
-  mustRun(
-    "micromamba",
-    "create",
-    "-qy",
-    "-p",
-    join(toolchain, "node"),
-    "-c",
-    "conda-forge",
-    nodejs,
-  );
+  console.error(`Installing Node ${version} into ${folder}`);
+  mustRun("micromamba", "create", "-qy", "-p", folder, "-c", "conda-forge", `nodejs=${version}`);
+  return node;
 }
 
 function provideBun() {
   const wanted = JSON.parse(read("package.json")).packageManager;
   if (`bun@${versionOf("bun")}` === wanted) return;
-  const quiet = ["--no-audit", "--no-fund", "--global=false"];
+  const quiet = ["--no-audit", "--no-fund", "--global=false", "--dry-run=false"];
   mustRun("npm", "install", "--prefix", join(toolchain, "bun"), ...quiet, wanted);
 }
 
@@ -51,9 +59,8 @@ function provideBun() {
 export function provideToolchain() {
   process.env.PATH = [
     join(root, "node_modules/.bin"),
-    join(toolchain, "node/bin"),
+    dirname(provideNode(join(toolchain, "node"))),
     join(toolchain, "bun/node_modules/.bin"),
-    dirname(process.execPath),
     process.env.PATH,
   ].join(delimiter);
   Object.assign(process.env, {
@@ -62,7 +69,6 @@ export function provideToolchain() {
     EXPO_OFFLINE: "1",
     TURBO_TELEMETRY_DISABLED: "1",
   });
-  provideNode();
   provideBun();
   mustRun("bun", "install", "--frozen-lockfile", "--ignore-scripts", "--no-summary");
 }

@@ -11,7 +11,9 @@ import { enterPin, expect, findPlaintext, startDemo, test, unlock } from "./harn
 const run = (command, ...args) => execFileSync(command, args, { encoding: "latin1" });
 
 const centreOf = (canvas) =>
-  canvas.width > 0 && [...canvas.getContext("2d").getImageData(canvas.width / 2, canvas.height / 2, 1, 1).data];
+  canvas.width > 0 && [
+    ...canvas.getContext("2d").getImageData(canvas.width / 2, canvas.height / 2, 1, 1).data,
+  ];
 
 /** Asks for a password: its /U entry is not that of the empty one. */
 const protectedPdf = Buffer.from(`%PDF-1.4
@@ -42,13 +44,20 @@ test("PDFs open in a folder, and other files say why they do not", async ({ devi
 
   await open("Lease.pdf");
   await expect(device.text("Page 1 of 100")).toBeVisible();
-  await expect.poll(() => device.id("pdf-page").first().evaluate(centreOf)).toEqual([255, 0, 0, 255]);
+  await expect
+    .poll(() => device.id("pdf-page").first().evaluate(centreOf))
+    .toEqual([255, 0, 0, 255]);
   await device.id("pdf-page").last().scrollIntoViewIfNeeded();
-  await expect.poll(() => device.id("pdf-page").last().evaluate(centreOf)).toEqual([255, 0, 0, 255]);
+  await expect
+    .poll(() => device.id("pdf-page").last().evaluate(centreOf))
+    .toEqual([255, 0, 0, 255]);
   await expect(device.id("pdf-page").first()).toHaveAttribute("width", "0");
   await device.id("back").click();
 
-  for (const [name, reason] of [["cut.pdf", /is damaged/], ["bank.pdf", /^This PDF needs a password/]]) {
+  for (const [name, reason] of [
+    ["cut.pdf", /is damaged/],
+    ["bank.pdf", /^This PDF needs a password/],
+  ]) {
     await open(name);
     await expect(device.text(reason)).toBeVisible();
     await device.id("back").click();
@@ -62,7 +71,9 @@ test("PDFs open in a folder, and other files say why they do not", async ({ devi
   expect(findPlaintext(await device.stored(), [lease, letter])).toEqual([]);
 });
 
-test("the ID wallet asks for the PIN each time, and shows nothing outside", async ({ device }) => {
+test("the ID wallet and security album ask for the PIN each time, and show nothing outside", async ({
+  device,
+}) => {
   await startDemo(device);
   await device.id("tab-documents").click();
   await addDocuments(device, [{ name: "Licence.jpg", bytes: makeJpeg() }]);
@@ -84,12 +95,36 @@ test("the ID wallet asks for the PIN each time, and shows nothing outside", asyn
   await expect(device.page.getByText("Licence")).toHaveCount(0);
   await device.id("open-idWallet").click();
   await expect(device.id("second-auth")).toBeVisible();
+  await device.button("Close").click();
+
+  await device.id("open-security").click();
+  await enterPin(device);
+  await expect(device.id("security-album")).toBeVisible();
+  await addDocuments(device, [{ name: "Us.jpg", bytes: makeJpeg() }]);
+  await expect(device.id("item-tile")).toHaveCount(1);
+  await device.id("back").click();
+  await device.id("tab-vault").click();
+  await expect(device.text("No albums yet")).toBeVisible();
 });
 
-test("files shared while locked export as an upright PDF with no location", async ({ device, rig }) => {
+test("files shared while locked export as an upright PDF with no location", async ({
+  device,
+  rig,
+}) => {
   // Stored wide with its red half on the left, and marked to be turned: red is then on top.
   const path = join(rig.folder, "turned.jpg");
-  run("ffmpeg", "-v", "error", "-f", "lavfi", "-i", "color=blue:800x600,drawbox=w=400:c=red:t=fill", "-frames:v", "1", path);
+  run(
+    "ffmpeg",
+    "-v",
+    "error",
+    "-f",
+    "lavfi",
+    "-i",
+    "color=blue:800x600,drawbox=w=400:c=red:t=fill",
+    "-frames:v",
+    "1",
+    path,
+  );
   run("exiftool", "-Orientation#=6", "-GPSLatitude=52.5", "-Model=Secret Camera", path);
   const photo = { name: "Urlaub 海.jpg", bytes: readFileSync(path) };
   await startDemo(device);
@@ -113,13 +148,22 @@ test("files shared while locked export as an upright PDF with no location", asyn
 
   expect(run("pdfinfo", pdf.path)).toMatch(/Pages: +1\n.*595 x 842/s);
   expect(pdf.bytes.toString("latin1")).not.toMatch(/Exif|Secret Camera|Urlaub/);
-  const pixels = execFileSync("pdftoppm", ["-scale-to-x", "10", "-scale-to-y", "10", pdf.path]).subarray(-300);
+  const pixels = execFileSync("pdftoppm", [
+    "-scale-to-x",
+    "10",
+    "-scale-to-y",
+    "10",
+    pdf.path,
+  ]).subarray(-300);
   const isRed = (x, y) => pixels[(y * 10 + x) * 3] > 200 && pixels[(y * 10 + x) * 3 + 2] < 60;
   expect([isRed(2, 2), isRed(7, 2), isRed(2, 7), isRed(7, 7)]).toEqual([true, true, false, false]);
 
   // Android prints through Chromium, so this shows that the phones' pages break where they should.
   const pictures = [photo.bytes, makeJpeg(), makeJpeg({ width: 24, height: 96 })];
-  const html = pagesAsHtml({ width: 595, height: 842 }, pictures.map((bytes) => Buffer.from(bytes).toString("base64")));
+  const html = pagesAsHtml(
+    { width: 595, height: 842 },
+    pictures.map((bytes) => Buffer.from(bytes).toString("base64")),
+  );
   const printer = await device.page.context().newPage();
   await printer.setContent(html);
   writeFileSync(path, await printer.pdf({ format: "A4" }));

@@ -16,9 +16,9 @@ export class Rig {
     this.server = server;
   }
 
-  static async start(serverEnv: Record<string, string> = {}): Promise<Rig> {
+  static async start(serverEnv: Record<string, string> = {}, installed?: string): Promise<Rig> {
     const folder = await mkdtemp(join(tmpdir(), "vault-e2e-"));
-    const server = new Server(join(folder, "server"), serverEnv);
+    const server = new Server(join(folder, "server"), serverEnv, installed);
     await server.start();
     return new Rig(folder, server);
   }

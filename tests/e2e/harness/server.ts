@@ -14,25 +14,32 @@ export class Server {
   url = "";
   readonly dataDir: string;
   readonly #env: Record<string, string>;
+  readonly #installed: string | undefined;
   #process: ChildProcess | undefined;
 
-  constructor(dataDir: string, env: Record<string, string> = {}) {
+  /** `installed` is a `photo-vault` command, to run in place of the checkout's server. */
+  constructor(dataDir: string, env: Record<string, string> = {}, installed?: string) {
+    this.#installed = installed;
     this.dataDir = dataDir;
     this.#env = env;
   }
 
   /** After `stop`, comes back at the same address with the same data. */
   async start(): Promise<void> {
-    const child = spawn(process.execPath, [join(root, "packages/server/src/cli.ts")], {
-      stdio: ["ignore", "pipe", "inherit"],
-      env: {
-        PATH: process.env.PATH,
-        PORT: this.url ? new URL(this.url).port : "0",
-        VAULT_DATA_DIR: this.dataDir,
-        VAULT_WEB_DIR: join(root, "apps/mobile/dist/web"),
-        ...this.#env,
+    const child = spawn(
+      this.#installed ?? process.execPath,
+      this.#installed ? [] : [join(root, "packages/server/src/cli.ts")],
+      {
+        stdio: ["ignore", "pipe", "inherit"],
+        env: {
+          PATH: process.env.PATH,
+          PORT: this.url ? new URL(this.url).port : "0",
+          VAULT_DATA_DIR: this.dataDir,
+          VAULT_WEB_DIR: this.#installed ? undefined : join(root, "apps/mobile/dist/web"),
+          ...this.#env,
+        },
       },
-    });
+    );
     this.#process = child;
     this.url = await new Promise((found, reject) => {
       child.once("exit", () => reject(new Error("The server ended before it listened.")));
@@ -44,7 +51,9 @@ export class Server {
   }
 
   async stop(): Promise<void> {
-    if (this.#process?.kill("SIGKILL")) await once(this.#process, "exit");
+    // The installed command has a child, to which it must pass the signal on.
+    const signal = this.#installed ? "SIGTERM" : "SIGKILL";
+    if (this.#process?.kill(signal)) await once(this.#process, "exit");
   }
 
   /** Sets up what no route can, such as an account that is nearly full. */

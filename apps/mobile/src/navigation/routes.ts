@@ -22,6 +22,7 @@ export type Routes = {
   SharedViewer: { shareId: string; itemId: string };
   Folder: { albumId: string };
   Document: { itemId: string };
+  SecurityAlbum: undefined;
   ShareIn: undefined;
   Conversation: { peerId: string };
   AddContact: undefined;

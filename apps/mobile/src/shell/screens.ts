@@ -15,6 +15,7 @@ import { SendToChatScreen } from "../features/chat/SendToChatScreen";
 import { DocumentScreen } from "../features/documents/DocumentScreen";
 import { DocumentsScreen } from "../features/documents/DocumentsScreen";
 import { FolderScreen } from "../features/documents/FolderScreen";
+import { SecurityAlbumScreen } from "../features/documents/SecurityAlbumScreen";
 import { ImportProgressScreen } from "../features/import/ImportProgressScreen";
 import { ImportScreen } from "../features/import/ImportScreen";
 import { OriginalsScreen } from "../features/import/OriginalsScreen";
@@ -59,6 +60,7 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
   Conversation: { load: () => ConversationScreen },
   Profile: { load: () => ProfileScreen },
   SendToChat: { load: () => SendToChatScreen },
+  SecurityAlbum: { load: () => SecurityAlbumScreen },
   ShareIn: { load: () => ShareInScreen },
   Import: { load: () => ImportScreen },
   ImportProgress: { load: () => ImportProgressScreen },

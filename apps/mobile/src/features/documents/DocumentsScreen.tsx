@@ -20,7 +20,8 @@ export function DocumentsScreen() {
 
   async function enter(albumId: (typeof protectedPlaces)[number]["id"]) {
     if (!(await authenticate())) return;
-    navigation.navigate(albumId === builtInAlbums.security ? "Album" : "Folder", { albumId });
+    if (albumId === builtInAlbums.security) navigation.navigate("SecurityAlbum");
+    else navigation.navigate("Folder", { albumId });
   }
 
   return (

@@ -8,7 +8,7 @@ import { useVault } from "../../session/engine";
 import { DateField } from "./DateField";
 import { allowReminders } from "./ReminderBanner";
 
-const leadTimes = [0, 7, 30, 90, 180];
+const leadTimes = [0, 7, 30, 90];
 
 interface ExpiryProps {
   item: Item;

@@ -124,7 +124,10 @@ export function ShareInScreen({ navigation }: ScreenProps<"ShareIn">) {
         </Rows>
       )}
       {count > 0 && (
-        <Rows note={count > LISTED ? t("more", { count: count - LISTED }) : undefined}>
+        <Rows
+          title={t("received")}
+          note={count > LISTED ? t("more", { count: count - LISTED }) : undefined}
+        >
           {entries.slice(0, LISTED).map(({ id, files }) => (
             <ValueRow
               key={id}

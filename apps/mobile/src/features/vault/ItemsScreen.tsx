@@ -1,10 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useEffect } from "react";
 import type { ReactElement, ReactNode } from "react";
 
 import { Chips, Empty, errorText, IconButton, Screen, useTranslation } from "../../kit";
-import { ItemActionBar, ItemGrid, useItemList, useSelection } from "../../session/library";
+import {
+  ItemActionBar,
+  ItemGrid,
+  openItem,
+  useItemList,
+  useSelection,
+} from "../../session/library";
 import { filterNames, filters } from "./filters";
 import type { Filter } from "./filters";
 
@@ -51,12 +56,6 @@ export function ItemsScreen(props: ItemsScreenProps) {
   const selection = useSelection(rows ?? NONE, complete);
   const selecting = selection.ids !== null;
 
-  useEffect(() => {
-    if (!selecting) return;
-    navigation.setOptions({ tabBarStyle: { display: "none" } });
-    return () => navigation.setOptions({ tabBarStyle: undefined });
-  }, [navigation, selecting]);
-
   function renderEmpty() {
     if (error) return <Empty inset title={errorText(error)} />;
     if (!rows) return null;
@@ -90,11 +89,7 @@ export function ItemsScreen(props: ItemsScreenProps) {
         rows={rows ?? NONE}
         selected={selection.ids}
         onSelect={selection.select}
-        onOpen={({ id, type }) =>
-          type === "document"
-            ? navigation.navigate("Document", { itemId: id })
-            : navigation.navigate("Viewer", { itemId: id, query })
-        }
+        onOpen={(row) => openItem(navigation, row, query)}
         header={header}
         empty={renderEmpty()}
       />

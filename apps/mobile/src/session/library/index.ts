@@ -16,3 +16,4 @@ export { useSelection } from "./use-selection";
 export { protectedPlaces } from "./document-actions";
 export { shareFiles } from "./share-items";
 export { ItemSourceScope, useItemSource } from "./item-source";
+export { openItem } from "./open-item";

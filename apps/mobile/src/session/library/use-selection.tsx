@@ -1,6 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import X from "lucide-react-native/icons/x";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import type { ItemRow } from "@photo-vault/vault";
 
@@ -14,6 +15,13 @@ export function useSelection(rows: readonly ItemRow[], complete = true) {
   const chosen = useMemo(() => (ids ? rows.filter(({ id }) => ids.has(id)) : []), [rows, ids]);
   const end = () => select(null);
   useKeys(ids ? { Escape: end } : {});
+  const navigation = useNavigation();
+  const selecting = ids !== null;
+  useEffect(() => {
+    if (!selecting) return;
+    navigation.setOptions({ tabBarStyle: { display: "none" } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation, selecting]);
   const all = chosen.length === rows.length;
   const header = ids && {
     title: chosen.length > 0 ? t("selected", { count: chosen.length }) : t("selectItems"),
