@@ -3,8 +3,8 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { makeJpeg, seededBytes } from "@photo-vault/test-kit";
+import { pagesAsHtml } from "@photo-vault/vault";
 
-import { pagesAsHtml } from "../../apps/mobile/src/device/print-html.ts";
 import { addDocuments, downloadOf, dropFiles, makePdfFile } from "./harness/documents.ts";
 import { enterPin, expect, findPlaintext, startDemo, test, unlock } from "./harness/index.ts";
 

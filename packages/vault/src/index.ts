@@ -52,3 +52,4 @@ export type { ItemSource } from "./library/item-source.ts";
 export type { SharedItem } from "./sharing/shared-record.ts";
 export type { Share } from "./sharing/shares.ts";
 export type { Sharing } from "./sharing/sharing.ts";
+export * from "./documents/pdf-html.ts";

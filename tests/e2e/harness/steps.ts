@@ -17,7 +17,7 @@ export async function enterPin(device: Device, pin = defaultPin): Promise<void> 
 }
 
 /** Skips optional steps, however many this device is offered, until `goal` shows. */
-export async function skipUntil(device: Device, goal: Locator): Promise<void> {
+async function skipUntil(device: Device, goal: Locator): Promise<void> {
   await expect(async () => {
     if (await device.id("skip").isVisible()) await device.id("skip").click({ timeout: 5000 });
     await expect(goal).toBeVisible({ timeout: 250 });

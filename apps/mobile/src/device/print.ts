@@ -2,12 +2,12 @@ import { printToFileAsync } from "expo-print";
 import { fromByteArray } from "react-native-quick-base64";
 
 import { AppError, readAll } from "@photo-vault/core";
+import { pagesAsHtml } from "@photo-vault/vault";
 import type { PdfLayout } from "@photo-vault/vault";
 
 import { openFile } from "./phone/file-streams";
 import { translated } from "./phone/native-errors";
 import { borrow } from "./phone/temporary";
-import { pagesAsHtml } from "./print-html";
 
 export async function printPdf({ paper, pages }: PdfLayout): Promise<Uint8Array> {
   const html = pagesAsHtml(

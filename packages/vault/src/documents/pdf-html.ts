@@ -1,4 +1,4 @@
-import type { PdfLayout } from "@photo-vault/vault";
+import type { PdfLayout } from "./pdf.ts";
 
 /**
  * One picture a page, and no text of the user's. Sizes follow the page's width, since iOS and Android
