@@ -79,3 +79,11 @@ const doubles: Record<string, object> = {
 };
 
 for (const [name, double] of Object.entries(doubles)) vi.doMock(name, () => double);
+
+// The preset knows only the builders, not the hooks. Gestures themselves are tested in the browser.
+vi.doMock("react-native-gesture-handler", async (preset) => {
+  const kinds = ["Pan", "Pinch", "Tap", "LongPress"].map((kind) => `use${kind}Gesture`);
+  const groups = ["Competing", "Exclusive", "Simultaneous"].map((kind) => `use${kind}Gestures`);
+  const hooks = [...kinds, ...groups].map((name) => [name, () => ({})]);
+  return { ...(await preset<object>()), ...Object.fromEntries(hooks) };
+});
