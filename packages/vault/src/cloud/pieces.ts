@@ -35,18 +35,25 @@ export function pieceSender(crypto: CryptoPort, api: Api) {
     open: () => Promise<ByteSource>,
   ): Promise<void> => {
     let failed = false;
+    const spent: Uint8Array[] = [];
     const send = async (index: number) => {
       if (failed) return;
       try {
         const bytes = await withOpen(open(), (source) => {
           if (source.size !== blob.size) throw new AppError("damaged");
-          return readExactly(source, index * PIECE_BYTES, pieceLength(blob.size, index));
+          return readExactly(
+            source,
+            index * PIECE_BYTES,
+            pieceLength(blob.size, index),
+            spent.pop(),
+          );
         });
         const [theirs, ours] = await Promise.all([
           api.putPiece(blob.id, index, bytes),
           hash(bytes),
         ]);
         if (theirs !== ours) throw new WrongReceipt();
+        spent.push(bytes);
       } catch (error) {
         failed = true;
         throw error;
