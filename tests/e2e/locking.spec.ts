@@ -1,17 +1,21 @@
 import { makeJpeg } from "@photo-vault/test-kit";
 
+import { openChat } from "./harness/chat.ts";
 import {
   accountOf,
   enterPin,
   expect,
+  filmClip,
   findPlaintext,
   importFromGallery,
   lockFaceDown,
   openSecurity,
+  signUp,
   startDemo,
   test,
   unlock,
 } from "./harness/index.ts";
+import { importAndOpen } from "./harness/library.ts";
 
 const photo = { name: "Geheimes Foto.jpg", bytes: makeJpeg({ seed: 7, size: 200_000 }) };
 
@@ -136,4 +140,51 @@ test("a demo becomes an account with its items, locks in the background, and the
   await enterPin(device, "86420");
   await enterPin(device, "86420");
   await expect(device.id("album-tile")).toHaveCount(1);
+});
+
+function trackMedia() {
+  const [players, tracks] = [new Set(), new Set()];
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    players.add(this);
+    // Looping, so that only the lock can end it.
+    this.loop = true;
+    return play.call(this);
+  };
+  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async (wanted) => {
+    const stream = await getUserMedia(wanted);
+    for (const track of stream.getTracks()) tracks.add(track);
+    return stream;
+  };
+  window.runningMedia = () => [
+    ...[...players].filter((player) => !player.paused).map(() => "player"),
+    ...[...tracks].filter((track) => track.readyState === "live").map((track) => track.kind),
+  ];
+}
+
+test("face down stops a video, the microphone and a voice message", async ({ newDevice }) => {
+  const device = await newDevice({ prepare: (page) => page.addInitScript(trackMedia) });
+  const running = () => expect.poll(() => device.page.evaluate(() => window.runningMedia()));
+  async function lockWhile(kind) {
+    await running().toEqual([kind]);
+    await lockFaceDown(device);
+    await running().toEqual([]);
+    await unlock(device);
+  }
+  await signUp(device);
+  await importAndOpen(device, [await filmClip(device, 1000)]);
+  await device.id("item-tile").click();
+  await device.id("viewer-play").click();
+  await lockWhile("player");
+
+  await openChat(device, "Notes");
+  await device.id("record").click();
+  await expect(device.id("recording")).toContainText(/0:(0[1-9]|[1-5])/u);
+  await lockWhile("audio");
+
+  await openChat(device, "Notes");
+  await device.id("voice-draft").getByTestId("send").click();
+  await device.id("message").getByTestId("voice-play").click();
+  await lockWhile("player");
 });

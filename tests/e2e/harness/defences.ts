@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import type { Device } from "./device.ts";
+import type { TestFile } from "./plaintext.ts";
 import { defaultPin, enterPin } from "./steps.ts";
 
 export const decoyPin = "1397";
@@ -44,4 +45,21 @@ export async function shakeUntil(device: Device, done: () => Promise<boolean>): 
       await device.page.waitForTimeout(50);
     }
   }
+}
+
+/** A real video with sound, from the browser's test camera. */
+export async function filmClip({ page }: Device, ms: number): Promise<TestFile> {
+  const bytes = await page.evaluate(async (length) => {
+    const stream = await navigator.mediaDevices.getUserMedia({ video: true, audio: true });
+    const recorder = new MediaRecorder(stream, { mimeType: "video/mp4" });
+    const filmed = new Promise<Blob>((resolve) => {
+      recorder.addEventListener("dataavailable", ({ data }) => resolve(data));
+    });
+    recorder.addEventListener("start", () => setTimeout(() => recorder.stop(), length));
+    recorder.start();
+    const clip = await filmed;
+    for (const track of stream.getTracks()) track.stop();
+    return new Uint8Array(await clip.arrayBuffer());
+  }, ms);
+  return { name: "clip.mp4", bytes };
 }
