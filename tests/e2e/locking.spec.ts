@@ -170,6 +170,7 @@ test("face down stops a video, the microphone and a voice message", async ({ new
     await running().toEqual([kind]);
     await lockFaceDown(device);
     await running().toEqual([]);
+    await device.page.mouse.up();
     await unlock(device);
   }
   await signUp(device);
@@ -179,7 +180,8 @@ test("face down stops a video, the microphone and a voice message", async ({ new
   await lockWhile("player");
 
   await openChat(device, "Notes");
-  await device.id("record").click();
+  await device.id("record").hover();
+  await device.page.mouse.down();
   await expect(device.id("recording")).toContainText(/0:(0[1-9]|[1-5])/u);
   await lockWhile("audio");
 
