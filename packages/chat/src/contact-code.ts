@@ -18,5 +18,5 @@ export function parseContactCode(code: string): Person {
 export function safetyCode(person: Person): string {
   const digest = new DataView(deriveKey(fromText(contactCode(person)), "safety-code/1").buffer);
   const group = (index: number) => String(digest.getUint32(index * 4) % 100_000).padStart(5, "0");
-  return Array.from({ length: 8 }, (_, index) => group(index)).join(" ");
+  return [0, 4].map((first) => [0, 1, 2, 3].map((n) => group(first + n)).join(" ")).join("\n");
 }

@@ -8,6 +8,9 @@ const SHUTDOWN_MS = 10_000;
 
 const help = `Runs the Photo Vault server.
 
+Commands:
+  moderate              Review reports and suspend accounts; see moderate --help
+
 Options:
   -h, --help            Show this text
   -v, --version         Show the version
@@ -38,13 +41,21 @@ async function serve(): Promise<void> {
   void server.sweep();
 }
 
-try {
+async function run(args: string[]): Promise<void> {
+  if (args[0] === "moderate") {
+    const { moderate } = await import("./moderation/moderate.ts");
+    return console.log(await moderate(args.slice(1)));
+  }
   const { values } = parseArgs({
     options: { help: { type: "boolean", short: "h" }, version: { type: "boolean", short: "v" } },
   });
   if (values.help) console.log(help);
   else if (values.version) console.log(manifest.version);
   else await serve();
+}
+
+try {
+  await run(process.argv.slice(2));
 } catch (error) {
   console.error((error as Error).message);
   process.exit(1);

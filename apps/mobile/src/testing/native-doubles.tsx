@@ -7,6 +7,7 @@ import { afterAll, vi } from "vitest";
 import { Handset, libraryDoubles, nativeModuleDouble } from "@photo-vault/test-kit/expo";
 
 import { phone, platform, sensors } from "./phone";
+import { recorderDouble } from "./recorder";
 
 const folder = mkdtempSync(join(tmpdir(), "screens-"));
 afterAll(() => rmSync(folder, { recursive: true, force: true }));
@@ -40,9 +41,9 @@ const doubles: Record<string, object> = {
   },
   "expo-alternate-app-icons": { getAppIconName: () => null, setAlternateAppIcon: done() },
   "expo-audio": {
-    AudioModule: {},
+    AudioModule: { AudioRecorder: recorderDouble(adapterLibraries["expo-file-system"]) },
     RecordingPresets: { HIGH_QUALITY: {} },
-    getRecordingPermissionsAsync: refused,
+    getRecordingPermissionsAsync: async () => ({ granted: true }),
     setAudioModeAsync: done(),
   },
   "expo-blur": { BlurView: View },
@@ -59,7 +60,10 @@ const doubles: Record<string, object> = {
     SchedulableTriggerInputTypes: {},
     dismissNotificationAsync: done(),
     setNotificationHandler: () => {},
-    getPermissionsAsync: refused,
+    AndroidImportance: {},
+    scheduleNotificationAsync: done(),
+    setNotificationChannelAsync: done(),
+    getPermissionsAsync: vi.fn(refused),
     getAllScheduledNotificationsAsync: async () => [],
   },
   "expo-print": { printToFileAsync: done() },

@@ -11,7 +11,15 @@ import { fromBase64 } from "@photo-vault/core";
 import { space } from "@photo-vault/design";
 import { mimeOf } from "@photo-vault/vault";
 
-import { formatDuration, Icon, IconButton, Text, useAction, useTranslation } from "../../kit";
+import {
+  formatDuration,
+  Icon,
+  IconButton,
+  showError,
+  Text,
+  useAction,
+  useTranslation,
+} from "../../kit";
 import { summaryOf } from "../../session/chat-notices";
 import { useVault } from "../../session/engine";
 import { useChatData } from "../../session/use-chat";
@@ -100,6 +108,14 @@ export function ComposerBar({ chat, contact }: { chat: Chat; contact: Contact })
     clear(draft.text);
   });
 
+  /** Not awaited, so that the next file can be chosen while a large one is being sealed. */
+  function startAttaching() {
+    attach({ vault, chat, contact, replyToId }).then(
+      (sent) => sent && replyToId && clear(),
+      showError,
+    );
+  }
+
   const sendVoice = (voice: VoiceDraft) => chat.sendVoice(voice, replyToId).then(() => clear());
 
   async function sendRecording() {
@@ -131,7 +147,7 @@ export function ComposerBar({ chat, contact }: { chat: Chat; contact: Contact })
               icon={Plus}
               testID="attach"
               label={t("attach.title")}
-              onPress={async () => (await attach({ vault, chat, contact, replyToId })) && clear()}
+              onPress={startAttaching}
             />
             <MessageInput
               draft={draft}

@@ -3,6 +3,8 @@ import { useRef, useState } from "react";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import type { SharedValue } from "react-native-reanimated";
 
 import type { Message } from "@photo-vault/chat";
 import { radius, size, space } from "@photo-vault/design";
@@ -24,6 +26,15 @@ import type { MessageContext } from "./message-menu";
 interface MessageRowProps extends MessageContext {
   quoted: Message | undefined;
   startsDay: boolean;
+}
+
+function ReplyMark({ progress }: { progress: SharedValue<number> }) {
+  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, progress.value) }));
+  return (
+    <Animated.View style={[useStyles().replyMark, fade]}>
+      <Icon icon={Reply} tone="secondary" />
+    </Animated.View>
+  );
 }
 
 export function MessageRow({ quoted, startsDay, ...context }: MessageRowProps) {
@@ -48,11 +59,7 @@ export function MessageRow({ quoted, startsDay, ...context }: MessageRowProps) {
         enabled={canReply(context) && !scrubbing}
         rightThreshold={size.touch}
         overshootFriction={8}
-        renderRightActions={() => (
-          <View style={styles.replyMark}>
-            <Icon icon={Reply} tone="secondary" />
-          </View>
-        )}
+        renderRightActions={(progress) => <ReplyMark progress={progress} />}
         onSwipeableWillOpen={() => {
           replyTo(context);
           swipeable.current?.close();

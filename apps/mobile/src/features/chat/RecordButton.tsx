@@ -46,7 +46,8 @@ export function RecordButton({ recording, onSend }: RecordButtonProps) {
       pressRetentionOffset={2000}
       onPressIn={down}
       onPressOut={up}
-      // With a handler, a browser shows no menu under a held finger.
+      // Without these a browser misses a quick tap, and shows its menu under a held finger.
+      onPress={() => {}}
       onLongPress={() => {}}
       style={[styles.round, active && styles.filled]}
     >

@@ -3,6 +3,16 @@ import type { KeyboardEvent, UIEvent } from "react";
 
 import type { DialogProps } from "./Dialog";
 
+/** A column like any view, so that a screen inside it fills it. */
+const frame = {
+  position: "absolute",
+  inset: 0,
+  display: "flex",
+  flexDirection: "column",
+  overflow: "clip",
+  outline: "none",
+} as const;
+
 /** Focusing a field while the sheet still slides in makes a browser scroll the sheet's frame. */
 function undoFocusScroll({ target }: UIEvent) {
   if (target instanceof Element && getComputedStyle(target).overflowY === "hidden")
@@ -44,7 +54,7 @@ export function Dialog({ label, onClose, children }: DialogProps) {
       tabIndex={-1}
       onScrollCapture={undoFocusScroll}
       onKeyDownCapture={closeOnEscape}
-      style={{ position: "absolute", inset: 0, overflow: "clip", outline: "none" }}
+      style={frame}
     >
       {children}
     </div>

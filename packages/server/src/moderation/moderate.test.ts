@@ -14,7 +14,7 @@ import { tempFolder } from "../testing/process.ts";
 const moderator =
   (dataDir) =>
   async (...args) => {
-    const command = [join(import.meta.dirname, "cli.ts"), ...args];
+    const command = [join(import.meta.dirname, "../cli.ts"), "moderate", ...args];
     const options = { env: { VAULT_DATA_DIR: dataDir } };
     return (await promisify(execFile)(process.execPath, command, options)).stdout;
   };

@@ -22,8 +22,10 @@ const argumentCounts: Record<string, number> = {
   restore: 1,
 };
 
-async function run(): Promise<string> {
+/** Returns what to print. */
+export async function moderate(args: string[]): Promise<string> {
   const { values, positionals } = parseArgs({
+    args,
     allowPositionals: true,
     options: { help: { type: "boolean", short: "h" }, all: { type: "boolean" } },
   });
@@ -45,11 +47,4 @@ async function run(): Promise<string> {
   } finally {
     await storage.db.destroy();
   }
-}
-
-try {
-  console.log(await run());
-} catch (error) {
-  console.error((error as Error).message);
-  process.exitCode = 1;
 }
