@@ -57,4 +57,8 @@ test("an owner shares an album, a guest views and adds, and is then removed", as
   await ada.id("confirm").click();
   await expect(bob.text("No longer shared")).toBeVisible();
   await expect(bob.id("item-tile")).toHaveCount(0);
+
+  await ada.button("Close").click();
+  await ada.id("shared-banner").getByRole("button").click();
+  await expect(ada.id("shared-album").getByTestId("item-tile")).toHaveCount(1);
 });

@@ -17,7 +17,7 @@ import { isOutage } from "./watched-api.ts";
 const SPARE_BYTES = 200_000_000;
 const BATCH = 24;
 const PREVIEWS_AT_ONCE = 6;
-const ORIGINALS_AT_ONCE = 2;
+const ORIGINALS_AT_ONCE = 3;
 
 /** Decides which files this device holds: every preview, and the originals unless they are offloaded. */
 export class LocalCopies {

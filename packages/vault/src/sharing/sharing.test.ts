@@ -1,7 +1,14 @@
 import { expect, test, vi } from "vitest";
 
 import { concatBytes, fromText, readAll, sharingRoutes } from "@photo-vault/core";
-import { accountOf, Device, makeJpeg, sha256Of, startServer } from "@photo-vault/test-kit";
+import {
+  accountOf,
+  Device,
+  makeJpeg,
+  sampleMedia,
+  sha256Of,
+  startServer,
+} from "@photo-vault/test-kit";
 
 import { deleteAccount } from "../index.ts";
 import { AlbumKeys } from "./album-keys.ts";
@@ -217,3 +224,25 @@ test("an owner's deleted account takes the album along, and frees the guests' qu
   await server.sweep();
   expect([await sharesOf(bob), server.pieces.size]).toEqual([[], 2]);
 });
+
+test.skipIf(sampleMedia.missing)(
+  "a real Live Photo and a video are shared without their place, and can be saved",
+  async () => {
+    await using server = await startServer();
+    const { ada, bob, albumId, photo, shareId } = await shareWith(server, { bob: "view" });
+    await server.setTier(ada.userId, "plus");
+    const sample = (name, role) => ({ name, role, bytes: sampleMedia.read(name) });
+    const live = [sample("live_IMG_5195.HEIC"), sample("live_IMG_5195.derived.MOV", "clip")];
+    const video = sample("iphone5_location.mov");
+    await ada.importAssets([ada.phone.gallery.add(live), ada.phone.gallery.add(video)], albumId);
+    await ada.vault.trash.add([photo.id]);
+    await publish(ada);
+
+    const seen = await seenBy(bob, shareId);
+    const hasPlace = (bytes) => /[+-]\d\d\.\d{4}[+-]\d{3}\.\d{4}/u.test(bytes.toString("latin1"));
+    expect(hasPlace(Buffer.from(video.bytes))).toBe(true);
+    expect(seen.map(({ bytes }) => hasPlace(bytes))).toEqual([false, false]);
+    for (const item of seen) await bob.vault.sharing.saveToVault(item, "imported");
+    expect((await bob.rows()).map(({ type }) => type).sort()).toEqual(["live", "video"]);
+  },
+);

@@ -58,12 +58,8 @@ export function AlbumScreen({ route, navigation }: ScreenProps<"Album">) {
           />
         </>
       }
-      header={
-        <>
-          {album.share && <SharedBanner shareId={album.share.id} />}
-          {filter === "all" && children.length > 0 && <AlbumShelf albums={children} />}
-        </>
-      }
+      notice={album.share && <SharedBanner shareId={album.share.id} />}
+      header={filter === "all" && children.length > 0 ? <AlbumShelf albums={children} /> : null}
       empty={
         album.total === 0 ? (
           <Empty inset title={t("emptyAlbum")} body={t("emptyAlbumHelp")} action={startImport} />

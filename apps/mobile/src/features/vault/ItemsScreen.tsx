@@ -35,6 +35,8 @@ interface ItemsScreenProps extends FilterProps {
   title: string;
   subtitle?: string;
   actions: ReactNode;
+  /** Stays in view above the grid. */
+  notice?: ReactNode;
   /** Above the grid, scrolling with it. */
   header?: ReactElement | null;
   /** For no items at all. A filter that finds none has its own words. */
@@ -84,8 +86,10 @@ export function ItemsScreen(props: ItemsScreenProps) {
       {...selection.header}
     >
       {!(props.bare && filter === "all") && <FilterChips {...props} />}
+      {props.notice}
       <ItemGrid
-        key={filter}
+        // The list does not move its sticky headings for a header that comes later.
+        key={`${filter}/${Boolean(header)}`}
         rows={rows ?? NONE}
         selected={selection.ids}
         onSelect={selection.select}

@@ -40,7 +40,9 @@ export async function expectAlike(...devices: [Device, ...Device[]]): Promise<vo
     const { db, files } = device.vault.slot;
     expect(await recordsOf(device)).toEqual(records);
     const unsettled = "edits != 0 OR purging OR unconfirmed OR sync_state != 'synced'";
-    expect(await db.query(`SELECT kind, version, edits, sync_state FROM records WHERE ${unsettled}`)).toEqual([]);
+    expect(
+      await db.query(`SELECT kind, version, edits, sync_state FROM records WHERE ${unsettled}`),
+    ).toEqual([]);
     const owned = items.flatMap(filesOf).map(({ id }) => files.path(id));
     expect(device.phone.disk.paths().sort()).toEqual(owned.sort());
     for (const { id, parts } of items) {
