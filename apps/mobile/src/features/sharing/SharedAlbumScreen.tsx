@@ -18,6 +18,7 @@ import {
   useSharedAlbum,
   useSharing,
 } from "../../session/sharing";
+import { StealthButton } from "../../session/StealthButton";
 import { addItems } from "./add-items";
 
 function MemberButton({ share, onGone }: { share: Share; onGone: () => void }) {
@@ -85,7 +86,12 @@ export function SharedAlbumScreen({ route, navigation }: ScreenProps<"SharedAlbu
           ? t("guestCount", { count: share.guests.length })
           : t("from", { username: share.owner.username }))
       }
-      actions={share && <MemberButton share={share} onGone={navigation.goBack} />}
+      actions={
+        <>
+          <StealthButton />
+          {share && <MemberButton share={share} onGone={navigation.goBack} />}
+        </>
+      }
       footer={
         share?.role === "add" && (
           <Button
