@@ -1,15 +1,13 @@
 import {
   AppError,
-  chunksOf,
   codeOf,
   fromBase64,
   hashSource,
   openSealedFile,
-  PIECE_BYTES,
   sealedSize,
   withOpen,
 } from "@photo-vault/core";
-import type { ByteSource } from "@photo-vault/core";
+import type { ByteSink, ByteSource } from "@photo-vault/core";
 
 import type { Library } from "../library/library.ts";
 import { filesOf } from "../library/model.ts";
@@ -18,6 +16,21 @@ import type { Statement } from "../ports/index.ts";
 import type { StoredFile } from "../storage/sealed-files.ts";
 import type { Line } from "./line.ts";
 import { remoteSource } from "./pieces.ts";
+
+/** Writes what is read, so that one pass both stores a file and checks it. */
+function copyingTo(sink: ByteSink, source: ByteSource): ByteSource {
+  let position = 0;
+  return {
+    ...source,
+    async read(offset, length) {
+      if (offset !== position) throw new AppError("unreadable");
+      const bytes = await source.read(offset, length);
+      position += bytes.length;
+      await sink.write(bytes);
+      return bytes;
+    },
+  };
+}
 
 /** Brings sealed files to this device. A file counts only once it decrypts to the hash in its record. */
 export class Downloads {
@@ -112,13 +125,10 @@ export class Downloads {
 
   async #copy(item: Item, file: StoredFile): Promise<void> {
     const { ports, slot } = this.#library;
-    await withOpen(ports.files.create(slot.files.path(file.id)), async (sink) => {
-      for await (const piece of chunksOf(this.#remote(file), PIECE_BYTES)) await sink.write(piece);
-    });
-    await Promise.all([
-      slot.files.flushWherePossible([file.id]),
-      this.#check(item, file, this.#line.openSealed(file.id)),
-    ]);
+    await withOpen(ports.files.create(slot.files.path(file.id)), (sink) =>
+      this.#check(item, file, copyingTo(sink, this.#remote(file))),
+    );
+    await slot.files.flushWherePossible([file.id]);
   }
 
   #remote(file: StoredFile): ByteSource {

@@ -1,9 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { accountOf, Device, startServer } from "@photo-vault/test-kit";
 
 import { phone, renderApp, tap, testPin } from "../../testing/app";
+
+// The double of the gesture library lacks its hooks.
+vi.mock("../../session/library/use-drag-select", () => ({
+  useDragSelect: () => ({ isHeld: () => false }),
+}));
 
 test("a guest accepts an invitation, sees the album, and is told when it is out of reach", async () => {
   const server = await startServer();
