@@ -101,14 +101,18 @@ export async function openSealedFile(
   if (!known || size < 0 || sealedSize(size) !== sealed.size) throw new AppError("damaged");
   const key = frameKey(file, header);
 
+  const spentFrames: Uint8Array[] = [];
   const decryptFrame = async (index: number) => {
     const offset = HEADER_BYTES + index * SEALED_FRAME_BYTES;
     const bytes = await readExactly(
       sealed,
       offset,
       Math.min(SEALED_FRAME_BYTES, sealed.size - offset),
+      spentFrames.pop(),
     );
-    return crypto.decrypt(key, frameNonce(index, frames), bytes, header);
+    const plain = await crypto.decrypt(key, frameNonce(index, frames), bytes, header);
+    spentFrames.push(bytes);
+    return plain;
   };
   // No read would ever reach the one frame of an empty file.
   if (size === 0) await decryptFrame(0);
