@@ -8,6 +8,7 @@ import { AppError, CHUNK_BYTES, PIECE_BYTES, pieceCount, toHex } from "@photo-va
 
 import type { Context } from "../context.ts";
 import type { Db, Tables } from "../db/schema.ts";
+import { transactLightly } from "../db/sqlite.ts";
 
 export type Blob = Selectable<Tables["blobs"]>;
 
@@ -61,9 +62,12 @@ export async function storePiece(
   return hash.digest("hex");
 }
 
-/** False where the blob was deleted while the piece was on its way. */
+/**
+ * False where the blob was deleted while the piece was on its way. The bytes are flushed already.
+ * If a power cut takes this note, no record names the blob yet, and the piece is asked for again.
+ */
 function recordPiece(context: Context, blob: Blob, index: number): Promise<boolean> {
-  return context.db.transaction().execute(async (transaction) => {
+  return transactLightly(context.db, async (transaction) => {
     const { numUpdatedRows } = await transaction
       .updateTable("blobs")
       .set((row) => ({
