@@ -1,6 +1,6 @@
 import { sha256Of } from "@photo-vault/test-kit";
 
-import { expect, startDemo, test, unlock } from "./harness/index.ts";
+import { confirmPin, expect, startDemo, test, unlock } from "./harness/index.ts";
 import { downloaded, fingers, importAndOpen, madePhotos } from "./harness/library.ts";
 
 async function centreOf(locator) {
@@ -39,6 +39,7 @@ test("hold and drag selects without scrolling; the selection moves, goes and com
   await device.id("select").click();
   await device.id("select-all").click();
   await device.id("action-delete").click();
+  await expect(device.id("status-line")).toContainText("41 items moved to the Trash");
   await device.button("Undo").click();
   await expect(device.text("41 items")).toBeVisible();
 
@@ -117,4 +118,11 @@ test("the viewer pages, zooms and saves; stealth and the lock leave no picture",
   await unlock(device);
   await expect(device.id("album-tile")).toBeVisible();
   await expect(pictures).toHaveCount(0);
+
+  // The folder that is picked already holds these names, and none may be overwritten.
+  await device.id("save-vault").click();
+  await confirmPin(device);
+  await device.id("save-files").click();
+  await expect(device.id("status-line")).toContainText("3 originals saved");
+  expect(await device.galleryNames()).toHaveLength(6);
 });

@@ -27,6 +27,11 @@ test("a HEIC Live Photo shows, plays while held and is shared clean; a video see
   await page.mouse.up();
   await expect(page.locator("video")).toHaveCount(0);
 
+  await device.id("action-more").click();
+  await device.id("save-gallery").click();
+  await expect(device.id("status-line")).toContainText("1 original saved");
+  expect(await device.galleryNames()).toHaveLength(names.length + 2);
+
   const share = async (how) => {
     await device.id("action-share").click();
     const file = await downloaded(device, () => device.id(how).click());

@@ -44,7 +44,9 @@ function Places() {
 
 function SyncBanners({ albumIds }: { albumIds: string[] }) {
   const { data } = useLibrary(albumIds.join(), (vault) => syncTroubles(vault, albumIds));
-  return data?.map((banner) => (
+  // On the free plan a video's hold is no news, and it would stand here for good. The viewer says it.
+  const pressing = data?.filter(({ trouble }) => trouble !== "videoNeedsPlan");
+  return pressing?.map((banner) => (
     <View key={banner.trouble} style={styles.banner}>
       <SyncBanner {...banner} />
     </View>

@@ -1,5 +1,5 @@
 import { PortalProvider } from "@gorhom/portal";
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,7 +7,10 @@ import { clearStatus } from "../status";
 import { useQuestions } from "./dialogs";
 
 function OpenQuestions() {
-  return useQuestions((state) => state.open).map(({ view }) => view);
+  // Questions from before a lock are still in the store at the first render, and must not be drawn.
+  const [stale] = useState(() => useQuestions.getState().open);
+  const open = useQuestions((state) => state.open);
+  return open.filter((question) => !stale.includes(question)).map(({ view }) => view);
 }
 
 function dismissAll() {

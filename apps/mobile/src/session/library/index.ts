@@ -1,8 +1,8 @@
-export { albumName, albumPath, isShown } from "./album-names";
+export { albumName, isShown } from "./album-names";
 export { ItemActionBar } from "./ItemActionBar";
 export { ItemGrid } from "./ItemGrid";
 export { applicable, showMenu, type MenuEntry } from "./menu";
-export { albumOptions, askNewAlbum, pickAlbum } from "./pick-album";
+export { askNewAlbum, pickAlbum } from "./pick-album";
 export { pickItems } from "./pick-items";
 export { saveOriginals } from "./save-originals";
 export { syncIcons } from "./sync-marks";
