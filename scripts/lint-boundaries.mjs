@@ -8,6 +8,7 @@ const packagesBelow = {
   design: [],
   server: ["core"],
   vault: ["core"],
+  studio: ["core", "vault"],
   chat: ["core", "vault"],
 };
 

@@ -27,6 +27,7 @@ for await (const file of glob("*.worker.ts", { cwd: sources })) {
 }
 for (const wasm of [
   "@sqlite.org/sqlite-wasm/sqlite3.wasm",
+  "canvaskit-wasm/bin/full/canvaskit.wasm",
   "libheif-js/libheif-wasm/libheif.wasm",
 ]) {
   await copyFile(fileURLToPath(import.meta.resolve(wasm)), path.join(folder, path.basename(wasm)));

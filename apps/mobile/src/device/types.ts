@@ -120,3 +120,27 @@ export interface CodeScannerProps {
   onCode: (text: string) => void;
   onFail: () => void;
 }
+
+/** Each asks the user unless it is already settled. */
+export interface CaptureAccess {
+  camera(): Promise<boolean>;
+  microphone(): Promise<boolean>;
+  /** Phones only: the system's page where a refusal can be taken back. */
+  openSettings?: () => Promise<void>;
+}
+
+/** A camera that is ready. `stem` is the file's name without its extension. */
+export interface Lens {
+  photograph(stem: string): Promise<IncomingFile>;
+  /** Resolves when the recording has ended. */
+  record(stem: string): Promise<IncomingFile>;
+  stopRecording(): void;
+}
+
+export interface ViewfinderProps {
+  facing: "back" | "front";
+  mode: "photo" | "video";
+  sound: boolean;
+  onReady: (lens: Lens) => void;
+  onError: (error: unknown) => void;
+}

@@ -1,0 +1,18 @@
+export { finishCaptures, keepCapture, timeStamp } from "./capture.ts";
+export * from "./collage.ts";
+export * from "./compose.ts";
+export { Draft, type Drafted } from "./drafts.ts";
+export * from "./edit.ts";
+export { curveAt, filters } from "./paint/colour.ts";
+export { inPixels, turned } from "./paint/edit.ts";
+export type * from "./paint/jobs.ts";
+export { linesOf, pathOf } from "./paint/marks.ts";
+export { stickers } from "./paint/stickers.ts";
+export { hasPaidPlan } from "./plan.ts";
+export * from "./scan.ts";
+export * from "./shape.ts";
+export * from "./spans.ts";
+export { develop, renderItem, type Darkroom, type Studio } from "./studio.ts";
+export * from "./trim.ts";
+export * from "./unfinished.ts";
+export { originalOf } from "./versions.ts";

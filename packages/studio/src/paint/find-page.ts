@@ -1,0 +1,88 @@
+"worklet";
+
+import type { Corners, Point, Size } from "./jobs.ts";
+
+const SMALLEST_PAGE = 0.1;
+const LARGEST_PAGE = 0.98;
+/** How much of the outline must be paper. Print and pictures take the rest. */
+const LEAST_FILL = 0.55;
+
+/** Positive where `point` is to the right of the way from `from` to `to`. */
+export function sideOf(from: Point, to: Point, point: Point): number {
+  return (to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x);
+}
+
+/** Otsu's method: the level that best splits the picture into dark and light. */
+function thresholdOf(levels: Uint8Array): number {
+  const counts = new Uint32Array(256);
+  let sum = 0;
+  for (const level of levels) {
+    counts[level] = (counts[level] ?? 0) + 1;
+    sum += level;
+  }
+  let [dark, darkSum, best, threshold] = [0, 0, 0, 255];
+  counts.forEach((count, level) => {
+    dark += count;
+    darkSum += count * level;
+    const light = levels.length - dark;
+    const spread = dark * light * (darkSum / dark - (sum - darkSum) / light) ** 2;
+    if (spread > best) [best, threshold] = [spread, level];
+  });
+  return threshold;
+}
+
+function largestLightPatch(levels: Uint8Array, width: number): number[] {
+  const threshold = thresholdOf(levels);
+  const unseen = levels.map((level) => (level > threshold ? 1 : 0));
+  let largest: number[] = [];
+  for (let start = 0; start < unseen.length; start++) {
+    const patch: number[] = [];
+    const visit = (at: number) => {
+      if (unseen[at]) patch.push(at);
+      if (unseen[at]) unseen[at] = 0;
+    };
+    visit(start);
+    for (const at of patch) {
+      if (at % width > 0) visit(at - 1);
+      if (at % width < width - 1) visit(at + 1);
+      visit(at - width);
+      visit(at + width);
+    }
+    if (patch.length > largest.length) largest = patch;
+  }
+  return largest;
+}
+
+/** Starts at the diagonal extremes, and moves each corner to where it encloses the most. */
+function outlineOf(points: Point[]): Corners {
+  const best = (score: (point: Point) => number) =>
+    points.reduce((leader, point) => (score(point) > score(leader) ? point : leader));
+  let [a, c] = [best(({ x, y }) => -x - y), best(({ x, y }) => x + y)];
+  let [b, d] = [a, c];
+  const leftmost = (from: Point, to: Point) => best((point) => -sideOf(from, to, point));
+  for (let round = 0; round < 3; round++) {
+    [b, d] = [leftmost(a, c), leftmost(c, a)];
+    [a, c] = [leftmost(d, b), leftmost(b, d)];
+  }
+  return [a, b, c, d];
+}
+
+/** The corners of a light sheet on a darker ground, or null where the picture shows none. */
+export function findCorners(pixels: Uint8Array, { width, height }: Size): Corners | null {
+  // Paper is light in every channel, which a bright wooden table is not.
+  const levels = new Uint8Array(width * height).map((_, at) =>
+    Math.min(pixels[4 * at] ?? 0, pixels[4 * at + 1] ?? 0, pixels[4 * at + 2] ?? 0),
+  );
+  const patch = largestLightPatch(levels, width);
+  if (patch.length === 0) return null;
+  const corners = outlineOf(
+    patch.map((at) => ({
+      x: ((at % width) + 0.5) / width,
+      y: (Math.floor(at / width) + 0.5) / height,
+    })),
+  );
+  const [a, b, c, d] = corners;
+  const area = (sideOf(a, b, c) + sideOf(a, c, d)) / 2;
+  const fill = patch.length / levels.length / area;
+  return area > SMALLEST_PAGE && area < LARGEST_PAGE && fill > LEAST_FILL ? corners : null;
+}
