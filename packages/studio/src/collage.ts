@@ -35,11 +35,21 @@ function inRows(count: number, rows: number, area: Rect): Rect[] {
     const cells = Math.floor((count + row) / rows);
     const width = area.width / cells;
     const y = area.y + row * height;
-    return Array.from({ length: cells }, (__, at) => ({ x: area.x + at * width, y, width, height }));
+    return Array.from({ length: cells }, (__, at) => ({
+      x: area.x + at * width,
+      y,
+      width,
+      height,
+    }));
   }).flat();
 }
 
-const transposed = ({ x, y, width, height }: Rect) => ({ x: y, y: x, width: height, height: width });
+const transposed = ({ x, y, width, height }: Rect) => ({
+  x: y,
+  y: x,
+  width: height,
+  height: width,
+});
 
 function tile(layout: Layout, count: number): Rect[] {
   switch (layout) {

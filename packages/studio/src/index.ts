@@ -12,7 +12,7 @@ export { hasPaidPlan } from "./plan.ts";
 export * from "./scan.ts";
 export * from "./shape.ts";
 export * from "./spans.ts";
-export { develop, renderItem, type Darkroom, type Studio } from "./studio.ts";
+export { asJpeg, develop, renderItem, type Darkroom, type Studio } from "./studio.ts";
 export * from "./trim.ts";
 export * from "./unfinished.ts";
 export { originalOf } from "./versions.ts";

@@ -20,7 +20,9 @@ export function moveEdge(
       return { ...span, end: within(to, span.start + SHORTEST_SECONDS, latest) };
     }
     const earliest = spans[at - 1]?.end ?? 0;
-    const possible = starts.filter((time) => time >= earliest && time <= span.end - SHORTEST_SECONDS);
+    const possible = starts.filter(
+      (time) => time >= earliest && time <= span.end - SHORTEST_SECONDS,
+    );
     return { ...span, start: nearest([span.start, ...possible], to) };
   });
 }

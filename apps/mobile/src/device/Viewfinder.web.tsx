@@ -23,7 +23,10 @@ function lensOf(video: HTMLVideoElement, stream: MediaStream): Lens {
     },
     async record(stem) {
       const container = MediaRecorder.isTypeSupported("video/mp4") ? "mp4" : "webm";
-      const options = { mimeType: `video/${container}`, videoKeyFrameIntervalDuration: KEY_FRAME_MS };
+      const options = {
+        mimeType: `video/${container}`,
+        videoKeyFrameIntervalDuration: KEY_FRAME_MS,
+      };
       const slices: Blob[] = [];
       await new Promise((ended) => {
         recorder = new MediaRecorder(stream, options);

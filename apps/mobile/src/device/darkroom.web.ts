@@ -10,6 +10,6 @@ const stop = () => worker.stop();
 export const darkroom: Darkroom = {
   paint<Given extends Job>(job: Given, signal: AbortSignal) {
     signal.addEventListener("abort", stop);
-    return worker.call((api) => api.paint(job)) as Promise<Outcome<Given>>;
+    return worker.call<Outcome<Job>>((api) => api.paint(job)) as Promise<Outcome<Given>>;
   },
 };

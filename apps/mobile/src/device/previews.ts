@@ -15,12 +15,12 @@ const JPEG_QUALITY = 0.8;
 const decoding = pLimit(4);
 
 /** The library decodes within the bounds, turns the picture upright and writes no metadata. */
-async function renderPicture(uri: string, maxEdge: number): Promise<Rendering> {
+async function renderPicture(uri: string, maxEdge: number, quality: number): Promise<Rendering> {
   const context = ImageManipulator.manipulate(uri, { maxWidth: maxEdge, maxHeight: maxEdge });
   try {
     const image = await context.renderAsync();
     const saved = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .saveAsync({ format: SaveFormat.JPEG, compress: quality })
       .finally(() => image.release());
     const jpeg = await new File(saved.uri).bytes().finally(() => discard(saved.uri));
     return { jpeg, width: saved.width, height: saved.height };
@@ -29,11 +29,16 @@ async function renderPicture(uri: string, maxEdge: number): Promise<Rendering> {
   }
 }
 
-async function renderFile(uri: string, mime: string, maxEdge: number): Promise<Rendering | null> {
+async function renderFile(
+  uri: string,
+  mime: string,
+  maxEdge: number,
+  quality: number,
+): Promise<Rendering | null> {
   try {
-    if (!mime.startsWith("video/")) return await renderPicture(uri, maxEdge);
+    if (!mime.startsWith("video/")) return await renderPicture(uri, maxEdge, quality);
     const frame = await getThumbnailAsync(uri, { time: 0 });
-    return await renderPicture(frame.uri, maxEdge).finally(() => discard(frame.uri));
+    return await renderPicture(frame.uri, maxEdge, quality).finally(() => discard(frame.uri));
   } catch (cause) {
     const error = toAppError(cause, "unsupportedType");
     if (codeOf(error) === "diskFull") throw error;
@@ -42,13 +47,21 @@ async function renderFile(uri: string, mime: string, maxEdge: number): Promise<R
 }
 
 export const previews: Previews = {
-  async render(source, mime, maxEdge) {
+  async render(source, mime, maxEdge, quality = JPEG_QUALITY) {
     if (!/^(image|video)\//.test(mime)) return null;
+<<<<<<< HEAD
     if (source.uri) return decoding(renderFile, source.uri, mime, maxEdge);
     const folder = scratchFolder();
     try {
       const copy = await copyInto(folder, neutralName(mime), source);
       return await decoding(renderFile, copy.uri, mime, maxEdge);
+=======
+    if (source.uri) return renderFile(source.uri, mime, maxEdge, quality);
+    const folder = scratchFolder();
+    try {
+      const copy = await copyInto(folder, neutralName(mime), source);
+      return await renderFile(copy.uri, mime, maxEdge, quality);
+>>>>>>> 5e72e26 (Add the camera, Photo Compose, editor, collage, trim and scan screens)
     } finally {
       discard(folder.uri);
     }

@@ -83,6 +83,36 @@ export function ActionBar({ actions }: { actions: readonly BarItem[] }) {
   );
 }
 
+interface ToolBarProps<Tool extends string> {
+  tools: Record<Tool, Glyph>;
+  value: Tool;
+  labelOf: (tool: Tool) => string;
+  onChange: (tool: Tool) => void;
+}
+
+/** The same bar as a choice between an editor's tools. */
+export function ToolBar<Tool extends string>({
+  tools,
+  value,
+  labelOf,
+  onChange,
+}: ToolBarProps<Tool>) {
+  return (
+    <Bar role="tablist">
+      {(Object.keys(tools) as Tool[]).map((tool) => {
+        const item = {
+          icon: tools[tool],
+          label: labelOf(tool),
+          selected: tool === value,
+          testID: `tool-${tool}`,
+          onPress: () => onChange(tool),
+        };
+        return <BarButton key={tool} item={item} role="tab" />;
+      })}
+    </Bar>
+  );
+}
+
 const useStyles = makeStyles((colors) => ({
   dock: { paddingTop: space.sm, paddingHorizontal: space.md, backgroundColor: colors.page },
   bar: {

@@ -20,6 +20,11 @@ export type Routes = {
   SharedAlbums: undefined;
   SharedAlbum: { shareId: string };
   SharedViewer: { shareId: string; itemId: string };
+  Editor: { itemId: string };
+  Trim: { itemId: string };
+  /** Without items, it takes up the album's unsaved collage. */
+  Collage: { albumId: string; itemIds?: string[] };
+  Scan: { albumId: string };
   Folder: { albumId: string };
   Document: { itemId: string };
   SecurityAlbum: undefined;

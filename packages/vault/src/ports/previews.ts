@@ -8,6 +8,14 @@ export interface Rendering {
 }
 
 export interface Previews {
-  /** A photo, or a video's first frame, at most `maxEdge` a side. Null if this device cannot decode it. */
-  render(source: ByteSource, mime: string, maxEdge: number): Promise<Rendering | null>;
+  /**
+   * A photo, or a video's first frame, at most `maxEdge` a side. Null if this device cannot decode
+   * it. `quality`, up to 1, is for a picture that is more than a preview.
+   */
+  render(
+    source: ByteSource,
+    mime: string,
+    maxEdge: number,
+    quality?: number,
+  ): Promise<Rendering | null>;
 }

@@ -20,7 +20,7 @@ async function readWhole(source: ByteSource) {
   return bytes;
 }
 
-async function encode(picture: Picture, maxEdge: number): Promise<Rendering> {
+async function encode(picture: Picture, maxEdge: number, quality: number): Promise<Rendering> {
   const full =
     "displayWidth" in picture
       ? { width: picture.displayWidth, height: picture.displayHeight }
@@ -37,12 +37,13 @@ async function encode(picture: Picture, maxEdge: number): Promise<Rendering> {
   context.imageSmoothingQuality = scale < 0.5 ? "medium" : "low";
   context.drawImage(picture, 0, 0, width, height);
   if ("close" in picture) picture.close();
-  const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
+  const blob = await canvas.convertToBlob({ type: "image/jpeg", quality });
   const buffer = await blob.arrayBuffer();
   return transfer({ jpeg: new Uint8Array(buffer), width, height }, [buffer]);
 }
 
 const previews = {
+<<<<<<< HEAD
   /** Throws where the file cannot be decoded. */
   render: (loan: Loan, size: number, mime: string, maxEdge: number) =>
     withOpen(borrow(loan, size), async (source) => {
@@ -51,6 +52,30 @@ const previews = {
         : await decodePhoto(await readWhole(source), mime, maxEdge);
       return encode(picture, maxEdge);
     }),
+=======
+  async render(
+    file: Blob | ReadRange,
+    size: number,
+    mime: string,
+    maxEdge: number,
+    quality = JPEG_QUALITY,
+  ) {
+    const read: ReadRange =
+      file instanceof Blob
+        ? async (at, length) => new Uint8Array(await file.slice(at, at + length).arrayBuffer())
+        : file;
+    try {
+      const picture = mime.startsWith("video/")
+        ? await (await import("./decode-video")).decodeVideo(size, read)
+        : await decodePhoto(await readWhole(size, read), mime, maxEdge);
+      return await encode(picture, maxEdge, quality);
+    } catch {
+      return null;
+    } finally {
+      if (!(file instanceof Blob)) (file as Remote<ReadRange>)[releaseProxy]();
+    }
+  },
+>>>>>>> 5e72e26 (Add the camera, Photo Compose, editor, collage, trim and scan screens)
 };
 
 export type PreviewsWorker = typeof previews;

@@ -14,6 +14,7 @@ import settings from "./settings.json";
 import shareIn from "./shareIn.json";
 import sharing from "./sharing.json";
 import shell from "./shell.json";
+import studio from "./studio.json";
 import vault from "./vault.json";
 import viewer from "./viewer.json";
 import welcome from "./welcome.json";
@@ -35,5 +36,6 @@ export const en = {
   sharing,
   shell,
   settings,
+  studio,
   errors: errors satisfies Record<ErrorCode, string>,
 };

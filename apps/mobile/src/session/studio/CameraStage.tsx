@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { captureAccess } from "../../device/capture-access";
+import type { Lens, ViewfinderProps } from "../../device/types";
+import { Viewfinder } from "../../device/Viewfinder";
+import { Empty, errorText, showStatus, useTranslation } from "../../kit";
+import { withSystemDialog } from "../engine";
+import { useLoaded } from "./use-studio";
+
+interface CameraStageProps extends Pick<ViewfinderProps, "facing" | "mode"> {
+  /** Null while the camera is not ready. */
+  onLens: (lens: Lens | null) => void;
+  onRefused?: () => void;
+}
+
+function Attempt({ onLens, onRefused, retry, ...view }: CameraStageProps & { retry: () => void }) {
+  const { t } = useTranslation(["studio", "common"]);
+  const [failure, setFailure] = useState<unknown>();
+  const { data: access, error = failure } = useLoaded("access", async () => {
+    const camera = await withSystemDialog(captureAccess.camera);
+    const wantsSound = camera && view.mode === "video";
+    const sound = wantsSound && (await withSystemDialog(captureAccess.microphone));
+    if (wantsSound && !sound) showStatus(t("camera.noMicrophone"));
+    if (!camera) onRefused?.();
+    return { camera, sound };
+  });
+  const letGo = useEffectEvent(() => onLens(null));
+  useEffect(() => () => letGo(), []);
+
+  const again = { label: t("common:retry"), onPress: retry };
+  if (error)
+    return <Empty inset title={t("camera.failed")} body={errorText(error)} action={again} />;
+  if (!access) return null;
+  if (access.camera) {
+    return <Viewfinder {...view} sound={access.sound} onReady={onLens} onError={setFailure} />;
+  }
+  const { openSettings } = captureAccess;
+  return (
+    <Empty
+      inset
+      title={t("camera.refused")}
+      body={t(openSettings ? "camera.allowOnPhone" : "camera.allowInBrowser")}
+      action={openSettings ? { label: t("camera.openSettings"), onPress: openSettings } : again}
+    />
+  );
+}
+
+/** Asks for the camera, then shows what it sees, or why it cannot and what to do. */
+export function CameraStage(props: CameraStageProps) {
+  const [tries, setTries] = useState(0);
+  return (
+    <View testID="camera-stage" style={styles.stage}>
+      <Attempt
+        key={`${props.facing}/${props.mode}/${tries}`}
+        {...props}
+        retry={() => setTries(tries + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flex: 1, overflow: "hidden" } });

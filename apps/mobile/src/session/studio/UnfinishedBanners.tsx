@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import { useEffect } from "react";
+
+import { finishCaptures, listUnfinished } from "@photo-vault/studio";
+import type { Unfinished } from "@photo-vault/studio";
+
+import { Banner, showError, useTranslation } from "../../kit";
+import { authenticate } from "../authenticate";
+import { useLibrary } from "../library/use-library";
+import { useStudio } from "./use-studio";
+
+/** For the first screen after an unlock: offers the edits and scans that were left unsaved. */
+export function UnfinishedBanners() {
+  const { t } = useTranslation(["studio", "common"]);
+  const navigation = useNavigation();
+  const studio = useStudio();
+  const { data = [] } = useLibrary("unfinished", listUnfinished);
+  useEffect(() => void finishCaptures(studio).catch(showError), [studio]);
+
+  async function resume({ kind, subject, guarded }: Unfinished) {
+    if (guarded && !(await authenticate())) return;
+    if (kind === "scan") navigation.navigate("Scan", { albumId: subject });
+    else if (kind === "collage") navigation.navigate("Collage", { albumId: subject });
+    else navigation.navigate(kind === "edit" ? "Editor" : "Trim", { itemId: subject });
+  }
+
+  return data.map((work) => (
+    <Banner
+      key={`${work.kind}/${work.subject}`}
+      icon={PencilLine}
+      text={t(`unfinished.${work.kind}`)}
+      action={{ label: t("common:continue"), testID: "resume-work", onPress: () => resume(work) }}
+    />
+  ));
+}

@@ -1,0 +1,12 @@
+export { openCamera, takeCapture } from "./Camera";
+export { CameraStage } from "./CameraStage";
+export { composePhoto } from "./Compose";
+export { Dial } from "./Dial";
+export { Draggable, Handle, useCornerNames } from "./Draggable";
+export { Fitted } from "./Fitted";
+export { Painted, usePainting } from "./Painted";
+export { Shutter } from "./Shutter";
+export { Panel, StagePage, Waiting } from "./StagePage";
+export { UnfinishedBanners } from "./UnfinishedBanners";
+export { useDraft } from "./use-draft";
+export { useLoaded, useStudio } from "./use-studio";
