@@ -49,19 +49,11 @@ async function renderFile(
 export const previews: Previews = {
   async render(source, mime, maxEdge, quality = JPEG_QUALITY) {
     if (!/^(image|video)\//.test(mime)) return null;
-<<<<<<< HEAD
-    if (source.uri) return decoding(renderFile, source.uri, mime, maxEdge);
+    if (source.uri) return decoding(renderFile, source.uri, mime, maxEdge, quality);
     const folder = scratchFolder();
     try {
       const copy = await copyInto(folder, neutralName(mime), source);
-      return await decoding(renderFile, copy.uri, mime, maxEdge);
-=======
-    if (source.uri) return renderFile(source.uri, mime, maxEdge, quality);
-    const folder = scratchFolder();
-    try {
-      const copy = await copyInto(folder, neutralName(mime), source);
-      return await renderFile(copy.uri, mime, maxEdge, quality);
->>>>>>> 5e72e26 (Add the camera, Photo Compose, editor, collage, trim and scan screens)
+      return await decoding(renderFile, copy.uri, mime, maxEdge, quality);
     } finally {
       discard(folder.uri);
     }

@@ -15,28 +15,14 @@ export const previews: Previews = {
   async render(source, mime, maxEdge, quality) {
     const isPhoto = mime.startsWith("image/") && source.size <= PHOTO_BYTES;
     if (!isPhoto && !mime.startsWith("video/")) return null;
-<<<<<<< HEAD
     return onWorker((worker) =>
       lend(source, (loan) => {
         const watchdog = setTimeout(() => worker.stop(), PATIENCE_MS);
         return worker
-          .call((api) => api.render(loan, source.size, mime, maxEdge))
+          .call((api) => api.render(loan, source.size, mime, maxEdge, quality))
           .catch(() => null)
           .finally(() => clearTimeout(watchdog));
       }),
-=======
-    // The worker answers null to any failure, but a failed read is no verdict on the format.
-    let readFailure: unknown;
-    const read = (offset: number, length: number) =>
-      source.read(offset, length).then(copyForWorker, (error: unknown) => {
-        readFailure = error;
-        throw error;
-      });
-    const rendering = await inTurn(withWorker<Awaited<ReturnType<Previews["render"]>>>, (worker) =>
-      worker
-        .call((api) => api.render(source.blob ?? proxy(read), source.size, mime, maxEdge, quality))
-        .catch(() => null),
->>>>>>> 5e72e26 (Add the camera, Photo Compose, editor, collage, trim and scan screens)
     );
   },
 };

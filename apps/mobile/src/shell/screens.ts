@@ -16,12 +16,16 @@ import { DocumentScreen } from "../features/documents/DocumentScreen";
 import { DocumentsScreen } from "../features/documents/DocumentsScreen";
 import { FolderScreen } from "../features/documents/FolderScreen";
 import { SecurityAlbumScreen } from "../features/documents/SecurityAlbumScreen";
+import { CollageScreen } from "../features/editor/CollageScreen";
+import { EditorScreen } from "../features/editor/EditorScreen";
+import { TrimScreen } from "../features/editor/TrimScreen";
 import { ImportProgressScreen } from "../features/import/ImportProgressScreen";
 import { ImportScreen } from "../features/import/ImportScreen";
 import { OriginalsScreen } from "../features/import/OriginalsScreen";
 import { ChoosePinScreen } from "../features/lock/security/ChoosePinScreen";
 import { IntruderLogScreen } from "../features/lock/security/IntruderLogScreen";
 import { SecurityScreen } from "../features/lock/security/SecurityScreen";
+import { ScanScreen } from "../features/scan/ScanScreen";
 import { SelfCheckScreen } from "../features/settings/SelfCheckScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { ShareInScreen } from "../features/share-in/ShareInScreen";
@@ -62,6 +66,11 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
   SendToChat: { load: () => SendToChatScreen },
   SecurityAlbum: { load: () => SecurityAlbumScreen },
   ShareIn: { load: () => ShareInScreen },
+  // There the back swipe would take a drag, and skip the question about unsaved work.
+  Editor: { load: () => EditorScreen, options: { gestureEnabled: false } },
+  Trim: { load: () => TrimScreen, options: { gestureEnabled: false } },
+  Collage: { load: () => CollageScreen, options: { gestureEnabled: false } },
+  Scan: { load: () => ScanScreen, options: { gestureEnabled: false } },
   Import: { load: () => ImportScreen },
   ImportProgress: { load: () => ImportProgressScreen },
   Originals: { load: () => OriginalsScreen },

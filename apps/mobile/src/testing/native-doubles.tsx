@@ -4,6 +4,7 @@ import { join } from "node:path";
 
 import { afterAll, vi } from "vitest";
 
+import { nodeDarkroom } from "@photo-vault/studio/testing";
 import { Handset, libraryDoubles, nativeModuleDouble } from "@photo-vault/test-kit/expo";
 
 import { phone, platform, sensors } from "./phone";
@@ -30,6 +31,7 @@ const {
 const doubles: Record<string, object> = {
   ...adapterLibraries,
   "../device/ports": { openPorts: async () => phone.ports },
+  "../device/darkroom": { darkroom: nodeDarkroom },
   "@react-native-community/datetimepicker": { default: View },
   "@react-native-community/slider": { default: View },
   expo: {

@@ -43,39 +43,14 @@ async function encode(picture: Picture, maxEdge: number, quality: number): Promi
 }
 
 const previews = {
-<<<<<<< HEAD
   /** Throws where the file cannot be decoded. */
-  render: (loan: Loan, size: number, mime: string, maxEdge: number) =>
+  render: (loan: Loan, size: number, mime: string, maxEdge: number, quality = JPEG_QUALITY) =>
     withOpen(borrow(loan, size), async (source) => {
       const picture = mime.startsWith("video/")
         ? await (await import("./decode-video")).decodeVideo(source)
         : await decodePhoto(await readWhole(source), mime, maxEdge);
-      return encode(picture, maxEdge);
+      return encode(picture, maxEdge, quality);
     }),
-=======
-  async render(
-    file: Blob | ReadRange,
-    size: number,
-    mime: string,
-    maxEdge: number,
-    quality = JPEG_QUALITY,
-  ) {
-    const read: ReadRange =
-      file instanceof Blob
-        ? async (at, length) => new Uint8Array(await file.slice(at, at + length).arrayBuffer())
-        : file;
-    try {
-      const picture = mime.startsWith("video/")
-        ? await (await import("./decode-video")).decodeVideo(size, read)
-        : await decodePhoto(await readWhole(size, read), mime, maxEdge);
-      return await encode(picture, maxEdge, quality);
-    } catch {
-      return null;
-    } finally {
-      if (!(file instanceof Blob)) (file as Remote<ReadRange>)[releaseProxy]();
-    }
-  },
->>>>>>> 5e72e26 (Add the camera, Photo Compose, editor, collage, trim and scan screens)
 };
 
 export type PreviewsWorker = typeof previews;

@@ -16,6 +16,7 @@ import { withSystemDialog } from "../../session/engine";
 import { askNewAlbum, deleteAlbum, moveAlbum, renameAlbum } from "../../session/library";
 import type { MenuEntry } from "../../session/library";
 import { startImport } from "../../session/start-import";
+import { cameraEntry, scanEntry } from "../../session/studio";
 
 interface FolderContext {
   vault: OpenVault;
@@ -41,6 +42,8 @@ export const addMenu: MenuEntry<FolderContext>[] = [
     label: () => i18n.t("addFiles", { ns: "documents" }),
     run: addFiles,
   },
+  scanEntry,
+  cameraEntry,
   {
     icon: ImagePlus,
     testID: "add-import",

@@ -113,7 +113,11 @@ function Arranger({ albumId, fresh, draft, close }: ArrangerProps) {
     >
       <Fitted to={collageSizes[collage.format]}>
         {(box) => (
-          <Cells collage={collage} box={box} onOrder={(itemIds) => change({ ...collage, itemIds })} />
+          <Cells
+            collage={collage}
+            box={box}
+            onOrder={(itemIds) => change({ ...collage, itemIds })}
+          />
         )}
       </Fitted>
     </StagePage>
@@ -127,7 +131,9 @@ export function CollageScreen({ route, navigation }: ScreenProps<"Collage">) {
   const { data, error } = useLoaded(albumId, async () => {
     if (itemIds) {
       const [layout = "grid"] = layoutsFor(itemIds.length);
-      await (await Draft.open(vault, "collage", albumId)).keep({ itemIds, layout, format: "square" });
+      await (
+        await Draft.open(vault, "collage", albumId)
+      ).keep({ itemIds, layout, format: "square" });
     }
     const draft = await Draft.open(vault, "collage", albumId);
     if (!draft.found) throw new AppError("notFound");

@@ -6,7 +6,16 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { useMemo, useState } from "react";
 
 import { sourceOf } from "@photo-vault/core";
-import { asJpeg, checkEditable, Draft, renderItem, saveEdit, turned, unedited, whole } from "@photo-vault/studio";
+import {
+  asJpeg,
+  checkEditable,
+  Draft,
+  renderItem,
+  saveEdit,
+  turned,
+  unedited,
+  whole,
+} from "@photo-vault/studio";
 import type { Edit } from "@photo-vault/studio";
 import type { Item, Rendering } from "@photo-vault/vault";
 
@@ -80,7 +89,10 @@ function Editor({ item, photo, swatch, draft, close }: EditorProps) {
         {tool === "crop" && (
           <CropControls
             shape={shape}
-            frame={turned({ width: item.width ?? photo.width, height: item.height ?? photo.height }, shape.turns)}
+            frame={turned(
+              { width: item.width ?? photo.width, height: item.height ?? photo.height },
+              shape.turns,
+            )}
             ratio={ratio}
             onChange={(next, nextRatio) => {
               set({ shape: next });
@@ -91,9 +103,16 @@ function Editor({ item, photo, swatch, draft, close }: EditorProps) {
         {tool === "adjust" && (
           <AdjustTool value={edit.adjustments} onChange={(adjustments) => set({ adjustments })} />
         )}
-        {tool === "curves" && <CurvesTool value={edit.curves} onChange={(curves) => set({ curves })} />}
+        {tool === "curves" && (
+          <CurvesTool value={edit.curves} onChange={(curves) => set({ curves })} />
+        )}
       </Panel>
-      <ToolBar tools={tools} value={tool} onChange={setTool} labelOf={(name) => t(`editor.tool.${name}`)} />
+      <ToolBar
+        tools={tools}
+        value={tool}
+        onChange={setTool}
+        labelOf={(name) => t(`editor.tool.${name}`)}
+      />
     </>
   );
   return (

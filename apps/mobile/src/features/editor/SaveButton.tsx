@@ -23,6 +23,12 @@ export function SaveButton({ save, draft, saved, disabled }: SaveButtonProps) {
     showStatus(saved);
   }
   return (
-    <Button kind="primary" testID="studio-save" label={t("save")} disabled={disabled} onPress={press} />
+    <Button
+      kind="primary"
+      testID="studio-save"
+      label={t("save")}
+      disabled={disabled}
+      onPress={press}
+    />
   );
 }

@@ -73,7 +73,14 @@ function Trimmer({ item, timeline, draft, close }: TrimmerProps) {
 
   const footer = (
     <>
-      <TrimBar duration={duration} spans={spans} selected={index} time={time} onSelect={setIndex} onEdge={drag} />
+      <TrimBar
+        duration={duration}
+        spans={spans}
+        selected={index}
+        time={time}
+        onSelect={setIndex}
+        onEdge={drag}
+      />
       {wantsCuts && !paid ? (
         <PlanBanner tool="cuts" />
       ) : (
@@ -90,7 +97,12 @@ function Trimmer({ item, timeline, draft, close }: TrimmerProps) {
             onPress: toggle,
           },
           { icon: Scissors, label: t("trim.split"), testID: "trim-split", onPress: cut },
-          { icon: Trash2, label: t("trim.removePart"), disabled: spans.length < 2, onPress: remove },
+          {
+            icon: Trash2,
+            label: t("trim.removePart"),
+            disabled: spans.length < 2,
+            onPress: remove,
+          },
         ]}
       />
     </>

@@ -51,7 +51,12 @@ export function PageStrip({ pages, corners, onOpen }: PageStripProps) {
         keyExtractor={({ page }) => page.id}
         style={styles.list}
         renderItem={({ item: { page, number } }) => (
-          <Tap testID="scan-page" aria-label={t("scan.page", { number })} onPress={() => onOpen(page)} style={styles.page}>
+          <Tap
+            testID="scan-page"
+            aria-label={t("scan.page", { number })}
+            onPress={() => onOpen(page)}
+            style={styles.page}
+          >
             <Miniature page={page} corners={corners[page.id]} />
           </Tap>
         )}
@@ -63,5 +68,10 @@ export function PageStrip({ pages, corners, onOpen }: PageStripProps) {
 const useStyles = makeStyles((colors) => ({
   strip: { minHeight: HEIGHT, alignItems: "center", justifyContent: "center" },
   list: { flexGrow: 0, maxWidth: "100%" },
-  page: { width: size.touch, height: HEIGHT, marginHorizontal: space.xs, backgroundColor: colors.tile },
+  page: {
+    width: size.touch,
+    height: HEIGHT,
+    marginHorizontal: space.xs,
+    backgroundColor: colors.tile,
+  },
 }));

@@ -1,6 +1,14 @@
 import { useState } from "react";
 
-import { addPage, checkRoom, discardPages, Draft, saveScan, scanPages, timeStamp } from "@photo-vault/studio";
+import {
+  addPage,
+  checkRoom,
+  discardPages,
+  Draft,
+  saveScan,
+  scanPages,
+  timeStamp,
+} from "@photo-vault/studio";
 import type { ScanPage } from "@photo-vault/studio";
 
 import type { Lens } from "../../device/types";
@@ -8,7 +16,15 @@ import { Button, confirm, prompt, showStatus, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { useVault } from "../../session/engine";
 import { makePdf } from "../../session/pdf";
-import { CameraStage, Shutter, StagePage, useDraft, useLoaded, useStudio, Waiting } from "../../session/studio";
+import {
+  CameraStage,
+  Shutter,
+  StagePage,
+  useDraft,
+  useLoaded,
+  useStudio,
+  Waiting,
+} from "../../session/studio";
 import { PageReview } from "./PageReview";
 import { PageStrip } from "./PageStrip";
 
@@ -101,7 +117,13 @@ function Scanner({ albumId, kept, draft, navigation }: ScannerProps) {
       onBack={leave}
       footer={footer}
       actions={
-        <Button kind="primary" testID="studio-save" label={t("common:save")} disabled={pages.length === 0} onPress={save} />
+        <Button
+          kind="primary"
+          testID="studio-save"
+          label={t("common:save")}
+          disabled={pages.length === 0}
+          onPress={save}
+        />
       }
     >
       {!saving && <CameraStage facing="back" mode="photo" onLens={setLens} />}
@@ -117,6 +139,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<"Scan">) {
     kept: await scanPages(vault, albumId),
     draft: await Draft.open(vault, "scan", albumId),
   }));
-  if (!data) return <Waiting title={t("scan.title")} error={error} onBack={() => navigation.goBack()} />;
+  if (!data)
+    return <Waiting title={t("scan.title")} error={error} onBack={() => navigation.goBack()} />;
   return <Scanner {...data} albumId={albumId} navigation={navigation} />;
 }

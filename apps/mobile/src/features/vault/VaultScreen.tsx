@@ -14,6 +14,7 @@ import { MotionBanner } from "../../session/MotionBanner";
 import { RecoveryKeyOffer } from "../../session/RecoveryKeyOffer";
 import { InvitationBanner } from "../../session/sharing";
 import { SignInBanner } from "../../session/SignInBanner";
+import { UnfinishedBanners } from "../../session/studio";
 import { AlbumGrid } from "./AlbumGrid";
 import type { Filter } from "./filters";
 import { AddButton, StealthButton } from "./HeaderButtons";
@@ -85,6 +86,7 @@ export function VaultScreen() {
     <View style={styles.readable}>
       {error ? <Empty title={errorText(error)} /> : null}
       <ImportBanner />
+      <UnfinishedBanners style={styles.banner} />
       {sharing && <InvitationBanner />}
       <SignInBanner style={styles.banner} />
       <MotionBanner style={styles.banner} />

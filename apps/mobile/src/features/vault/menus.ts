@@ -12,6 +12,7 @@ import { i18n } from "../../kit";
 import type { Routes } from "../../navigation/routes";
 import { askNewAlbum } from "../../session/library";
 import type { MenuEntry } from "../../session/library";
+import { cameraEntry, collageEntry, scanEntry } from "../../session/studio";
 import { saveWholeVault } from "./save-whole-vault";
 
 export interface PlaceContext {
@@ -32,6 +33,9 @@ export const addMenu: MenuEntry<AddContext>[] = [
     label: () => t("importFromGallery"),
     run: ({ navigation, albumId }) => navigation.navigate("Import", { albumId }),
   },
+  cameraEntry,
+  scanEntry,
+  collageEntry,
   {
     icon: FolderPlus,
     testID: "new-album",

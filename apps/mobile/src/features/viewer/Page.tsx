@@ -11,6 +11,7 @@ import type { Item, ItemRow } from "@photo-vault/vault";
 
 import { Icon, Picture, Tap, useFocused, useTranslation } from "../../kit";
 import {
+  Clip,
   loadClip,
   loadPhoto,
   useItemSource,
@@ -18,7 +19,6 @@ import {
   useMedia,
   usePreview,
 } from "../../session/library";
-import { Clip } from "../../session/library/Clip";
 import { Notice } from "./Notice";
 
 interface PageProps {

@@ -5,6 +5,7 @@ import { formatWallTime, IconButton, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { ItemActionBar, SyncBanner, troubleOf } from "../../session/library";
 import { Details } from "./Details";
+import { OriginalButton } from "./OriginalButton";
 import { useCurrentItem } from "./use-current-item";
 import { ViewerFrame } from "./ViewerFrame";
 
@@ -21,12 +22,15 @@ export function ViewerScreen({ route }: ScreenProps<"Viewer">) {
         title={row && (row.sortTime ? formatWallTime(row.sortTime) : t("common:unknownDate"))}
         subtitle={row?.sortTime ? formatWallTime(row.sortTime, "time") : undefined}
         actions={
-          <IconButton
-            icon={Info}
-            testID="viewer-details"
-            label={t("details")}
-            onPress={() => setShowDetails(true)}
-          />
+          <>
+            {row && <OriginalButton itemId={row.id} />}
+            <IconButton
+              icon={Info}
+              testID="viewer-details"
+              label={t("details")}
+              onPress={() => setShowDetails(true)}
+            />
+          </>
         }
         banner={trouble && <SyncBanner trouble={trouble} count={1} />}
         footer={row && <ItemActionBar key={row.id} rows={[row]} />}

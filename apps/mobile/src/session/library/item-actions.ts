@@ -18,6 +18,7 @@ import type { MenuEntry } from "./menu";
 import { pickAlbum } from "./pick-album";
 import { hasGallery, saveOriginals } from "./save-originals";
 import { shareItems } from "./share-items";
+import { studioActions } from "./studio-actions";
 
 export interface ItemContext {
   vault: OpenVault;
@@ -100,6 +101,7 @@ export const itemActions: ItemAction[] = [
       showStatus(t("trashed", { count: ids.length }), { undo: () => vault.trash.restore(ids) });
     },
   },
+  ...studioActions,
   { icon: FolderInput, testID: "action-move", label: () => t("move"), run: move },
   {
     icon: MessageCircle,

@@ -85,7 +85,9 @@ export function Handle(props: Omit<DraggableProps, "style" | "children"> & { at:
 /** Clockwise from the top left. */
 export function useCornerNames(): string[] {
   const { t } = useTranslation("studio");
-  return (["topLeft", "topRight", "bottomRight", "bottomLeft"] as const).map((name) => t(`corner.${name}`));
+  return (["topLeft", "topRight", "bottomRight", "bottomLeft"] as const).map((name) =>
+    t(`corner.${name}`),
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import PencilLine from "lucide-react-native/icons/pencil-line";
 import { useEffect } from "react";
+import { View } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { finishCaptures, listUnfinished } from "@photo-vault/studio";
 import type { Unfinished } from "@photo-vault/studio";
@@ -11,7 +13,7 @@ import { useLibrary } from "../library/use-library";
 import { useStudio } from "./use-studio";
 
 /** For the first screen after an unlock: offers the edits and scans that were left unsaved. */
-export function UnfinishedBanners() {
+export function UnfinishedBanners({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation(["studio", "common"]);
   const navigation = useNavigation();
   const studio = useStudio();
@@ -26,11 +28,12 @@ export function UnfinishedBanners() {
   }
 
   return data.map((work) => (
-    <Banner
-      key={`${work.kind}/${work.subject}`}
-      icon={PencilLine}
-      text={t(`unfinished.${work.kind}`)}
-      action={{ label: t("common:continue"), testID: "resume-work", onPress: () => resume(work) }}
-    />
+    <View key={`${work.kind}/${work.subject}`} style={style}>
+      <Banner
+        icon={PencilLine}
+        text={t(`unfinished.${work.kind}`)}
+        action={{ label: t("common:continue"), testID: "resume-work", onPress: () => resume(work) }}
+      />
+    </View>
   ));
 }

@@ -1,9 +1,10 @@
-export { openCamera, takeCapture } from "./Camera";
+export { takeCapture } from "./Camera";
 export { CameraStage } from "./CameraStage";
 export { composePhoto } from "./Compose";
 export { Dial } from "./Dial";
 export { Draggable, Handle, useCornerNames } from "./Draggable";
 export { Fitted } from "./Fitted";
+export { cameraEntry, collageEntry, scanEntry } from "./menu-entries";
 export { Painted, usePainting } from "./Painted";
 export { Shutter } from "./Shutter";
 export { Panel, StagePage, Waiting } from "./StagePage";

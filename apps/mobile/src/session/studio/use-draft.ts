@@ -11,7 +11,11 @@ const t = i18n.getFixedT(null, "studio");
  * State that is sealed as it changes, so that a lock or a kill loses none of it. Back at `fresh`
  * there is no draft, unless `keepFresh` says that this is work already.
  */
-export function useDraft<Kind extends keyof Drafted>(draft: Draft<Kind>, fresh: Drafted[Kind], { keepFresh = false } = {}) {
+export function useDraft<Kind extends keyof Drafted>(
+  draft: Draft<Kind>,
+  fresh: Drafted[Kind],
+  { keepFresh = false } = {},
+) {
   const [value, setValue] = useState(draft.found ?? fresh);
   const changed = !isSame(value, fresh);
   return {
