@@ -121,10 +121,9 @@ export interface CodeScannerProps {
   onFail: () => void;
 }
 
-/** Each asks the user unless it is already settled. */
-export interface CaptureAccess {
-  camera(): Promise<boolean>;
-  microphone(): Promise<boolean>;
+export interface CameraAccess {
+  /** Asks the user unless it is already settled. */
+  request(): Promise<boolean>;
   /** Phones only: the system's page where a refusal can be taken back. */
   openSettings?: () => Promise<void>;
 }

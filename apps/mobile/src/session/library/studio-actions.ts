@@ -1,3 +1,4 @@
+import type { NavigationProp } from "@react-navigation/native";
 import LayoutDashboard from "lucide-react-native/icons/layout-dashboard";
 import Scissors from "lucide-react-native/icons/scissors";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
@@ -6,14 +7,20 @@ import { limits } from "@photo-vault/core";
 import type { ItemRow } from "@photo-vault/vault";
 
 import { i18n } from "../../kit";
-import type { ItemAction } from "./menu";
+import type { Routes } from "../../navigation/routes";
+import type { MenuEntry } from "./menu";
+
+interface Context {
+  navigation: Pick<NavigationProp<Routes>, "navigate">;
+  rows: readonly ItemRow[];
+}
 
 const t = i18n.getFixedT(null, "studio");
 
 const isPhoto = ({ type }: ItemRow) => type === "photo" || type === "live";
 
 /** What these make goes beside what it was made from, so it is as protected. */
-export const studioActions: ItemAction[] = [
+export const studioActions: (MenuEntry<Context> & { staysProtected: true })[] = [
   {
     icon: SlidersHorizontal,
     testID: "action-edit",

@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { captureAccess } from "../../device/capture-access";
+import { cameraAccess } from "../../device/camera-access";
 import type { Lens, ViewfinderProps } from "../../device/types";
 import { Viewfinder } from "../../device/Viewfinder";
+import { microphone } from "../../device/voice";
 import { Empty, errorText, showStatus, useTranslation } from "../../kit";
 import { withSystemDialog } from "../engine";
 import { useLoaded } from "./use-studio";
@@ -11,18 +12,16 @@ import { useLoaded } from "./use-studio";
 interface CameraStageProps extends Pick<ViewfinderProps, "facing" | "mode"> {
   /** Null while the camera is not ready. */
   onLens: (lens: Lens | null) => void;
-  onRefused?: () => void;
 }
 
-function Attempt({ onLens, onRefused, retry, ...view }: CameraStageProps & { retry: () => void }) {
+function Attempt({ onLens, retry, ...view }: CameraStageProps & { retry: () => void }) {
   const { t } = useTranslation(["studio", "common"]);
   const [failure, setFailure] = useState<unknown>();
   const { data: access, error = failure } = useLoaded("access", async () => {
-    const camera = await withSystemDialog(captureAccess.camera);
+    const camera = await withSystemDialog(cameraAccess.request);
     const wantsSound = camera && view.mode === "video";
-    const sound = wantsSound && (await withSystemDialog(captureAccess.microphone));
+    const sound = wantsSound && (await withSystemDialog(microphone.request));
     if (wantsSound && !sound) showStatus(t("camera.noMicrophone"));
-    if (!camera) onRefused?.();
     return { camera, sound };
   });
   const letGo = useEffectEvent(() => onLens(null));
@@ -35,7 +34,7 @@ function Attempt({ onLens, onRefused, retry, ...view }: CameraStageProps & { ret
   if (access.camera) {
     return <Viewfinder {...view} sound={access.sound} onReady={onLens} onError={setFailure} />;
   }
-  const { openSettings } = captureAccess;
+  const { openSettings } = cameraAccess;
   return (
     <Empty
       inset
