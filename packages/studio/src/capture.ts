@@ -13,6 +13,11 @@ const TO_SMOOTH = "smooth";
 export const timeStamp = ({ ports }: Library): string =>
   dayjs(ports.clock.now()).format("YYYY-MM-DD HH.mm.ss");
 
+export const placedNow = ({ ports }: Library, albumId: string): Placement => ({
+  albumId,
+  madeAt: dayjs(ports.clock.now()).format("YYYY-MM-DDTHH:mm:ss"),
+});
+
 /** Seals a capture and deletes its plaintext. It needs no key, so a lock does not stop it. */
 export async function sealCapture(
   vault: Library,
@@ -49,8 +54,9 @@ export async function keepCapture(
   { albumId, smooth }: { albumId: string; smooth?: boolean },
 ): Promise<string> {
   const { vault } = studio;
-  if (!smooth) return vault.imports.addMade(file, { albumId });
-  const id = await sealCapture(vault, TO_SMOOTH, file, { albumId });
+  const placement = placedNow(vault, albumId);
+  if (!smooth) return vault.imports.addMade(file, placement);
+  const id = await sealCapture(vault, TO_SMOOTH, file, placement);
   return smoothen(studio, await vault.slot.inbox.open(vault.localKey, id));
 }
 

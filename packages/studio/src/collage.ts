@@ -1,6 +1,7 @@
 import { AppError, limits } from "@photo-vault/core";
-import { builtInAlbums, isProtected } from "@photo-vault/vault";
+import { isProtected } from "@photo-vault/vault";
 
+import { placedNow } from "./capture.ts";
 import type { Rect, Size } from "./paint/jobs.ts";
 import { whole } from "./shape.ts";
 import { develop, paintingFile, renderItem } from "./studio.ts";
@@ -84,7 +85,7 @@ export function cellsOf({ itemIds, layout, format }: Collage): Rect[] {
 export async function saveCollage(
   studio: Studio,
   collage: Collage,
-  { name, albumId = builtInAlbums.imported }: { name: string; albumId?: string },
+  { name, albumId }: { name: string; albumId: string },
 ): Promise<string> {
   const { vault } = studio;
   const count = collage.itemIds.length;
@@ -102,5 +103,5 @@ export async function saveCollage(
     cells.push({ rect, picture: (await renderItem(vault, item, edge)).jpeg });
   }
   const painting = await develop(studio, { kind: "collage", size, cells });
-  return vault.imports.addMade(paintingFile(name, painting), { albumId: home });
+  return vault.imports.addMade(paintingFile(name, painting), placedNow(vault, home));
 }

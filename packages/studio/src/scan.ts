@@ -7,7 +7,7 @@ import type {
   Placement,
 } from "@photo-vault/vault";
 
-import { openCapture, sealCapture } from "./capture.ts";
+import { openCapture, placedNow, sealCapture } from "./capture.ts";
 import { entriesFor } from "./drafts.ts";
 import { sideOf } from "./paint/find-page.ts";
 import type { Corners } from "./paint/jobs.ts";
@@ -101,7 +101,7 @@ export async function saveScan(
     })),
   );
   const file = fileOf(`${name.trim().replace(/\.pdf$/iu, "")}.pdf`, pdf);
-  const itemId = await studio.vault.imports.addMade(file, { albumId });
+  const itemId = await studio.vault.imports.addMade(file, placedNow(studio.vault, albumId));
   await discardPages(studio.vault, pages);
   return itemId;
 }

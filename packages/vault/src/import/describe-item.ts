@@ -14,6 +14,8 @@ export interface Placement {
   albumId: string;
   /** The item that this one is an edit of. */
   versionOf?: string;
+  /** For something made in the app whose file names no date. As `Item.takenAt`. */
+  madeAt?: string;
 }
 
 export interface Contents {
@@ -61,7 +63,7 @@ export async function describeItem(
   { ports, slot, records }: Library,
   bundle: Bundle,
   { facts, shown, rendering }: Contents,
-  { albumId, versionOf }: Placement,
+  { albumId, versionOf, madeAt }: Placement,
 ): Promise<Item> {
   const all = bundle.files.map((file, index): Part => ({
     ...file,
@@ -82,7 +84,9 @@ export async function describeItem(
     width: firstFacts.width ?? rendering?.width ?? null,
     height: firstFacts.height ?? rendering?.height ?? null,
     durationMs: firstFacts.durationMs,
-    takenAt: source?.takenAt ?? facts.find(({ takenAt }) => takenAt)?.takenAt ?? null,
+    takenAt: source
+      ? source.takenAt
+      : (facts.find(({ takenAt }) => takenAt)?.takenAt ?? madeAt ?? null),
     addedAt: ports.clock.now(),
     favourite: false,
     deletedAt: null,

@@ -16,8 +16,5 @@ export { useSelection } from "./use-selection";
 export { protectedPlaces } from "./document-actions";
 export { shareFiles } from "./share-items";
 export { ItemSourceScope, useItemSource } from "./item-source";
-<<<<<<< HEAD
 export { openItem } from "./open-item";
-=======
 export { Clip } from "./Clip";
->>>>>>> dfda8e6 (Reach the camera, scanner and editors from the vault and the documents)

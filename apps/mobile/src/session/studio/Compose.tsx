@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 
+import { space } from "@photo-vault/design";
 import { compose, Draft, isMarked, renderItem, unmarked } from "@photo-vault/studio";
 import type { Composed } from "@photo-vault/studio";
 import type { Item, OpenVault, Rendering } from "@photo-vault/vault";
@@ -19,7 +20,7 @@ const SWITCHES_SHARE = 0.22;
 interface Request {
   /** The label of the button that finishes. */
   action: string;
-  /** More rows, below the switch for location and camera data. */
+  /** More choices, below the switch for location and camera data. */
   extras?: ReactNode;
 }
 
@@ -44,7 +45,7 @@ function Composer({ item, photo, draft, action, extras, answer }: ComposeProps &
   const footer = (
     <>
       {controls}
-      <ScrollView style={{ maxHeight }}>
+      <ScrollView style={{ maxHeight }} contentContainerStyle={{ gap: space.sm }}>
         <Rows>
           <SwitchRow
             testID="compose-clean"
@@ -53,8 +54,8 @@ function Composer({ item, photo, draft, action, extras, answer }: ComposeProps &
             disabled={isMarked(marks)}
             onChange={setClean}
           />
-          {extras}
         </Rows>
+        {extras}
       </ScrollView>
     </>
   );
