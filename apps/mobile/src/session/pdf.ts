@@ -40,6 +40,8 @@ export async function exportAsPdf(vault: OpenVault, itemIds: readonly string[]):
       open: async () => sourceOf(pdf),
     };
     await withSystemDialog(() => saveOut.share([file], stop.signal));
+    // After a lock, the status line is another vault's.
+    stopIfAborted(stop.signal);
     showStatus(t("pdf.done", { count: pictures.length }));
   } finally {
     vault.signal.removeEventListener("abort", cancel);
