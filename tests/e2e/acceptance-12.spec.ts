@@ -13,7 +13,9 @@ function watchNotifications() {
   });
 }
 
-test("a document that expires in 30 days, with a lead of 30, notifies at the next 09:00", async ({ newDevice }) => {
+test("a document that expires in 30 days, with a lead of 30, notifies at the next 09:00", async ({
+  newDevice,
+}) => {
   const shown = [];
   // The night in between is the one in which the clocks go forward.
   const device = await newDevice({

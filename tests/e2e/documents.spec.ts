@@ -6,7 +6,15 @@ import { makeJpeg, seededBytes } from "@photo-vault/test-kit";
 import { pagesAsHtml } from "@photo-vault/vault";
 
 import { addDocuments, downloadOf, dropFiles, makePdfFile } from "./harness/documents.ts";
-import { enterPin, expect, findPlaintext, startDemo, test, unlock } from "./harness/index.ts";
+import {
+  confirmPin,
+  enterPin,
+  expect,
+  findPlaintext,
+  startDemo,
+  test,
+  unlock,
+} from "./harness/index.ts";
 
 const run = (command, ...args) => execFileSync(command, args, { encoding: "latin1" });
 
@@ -81,14 +89,14 @@ test("the ID wallet and security album ask for the PIN each time, and show nothi
   await device.id("action-more").click();
   await device.id("action-protect").click();
   await device.button("ID wallet").click();
-  await enterPin(device);
+  await confirmPin(device);
   await expect(device.text("No documents yet")).toBeVisible();
 
   await device.id("open-idWallet").click();
   await enterPin(device, "1111");
   await expect(device.id("second-auth")).toContainText(/wrong/i);
   await expect(device.id("folder-screen")).toBeHidden();
-  await enterPin(device);
+  await confirmPin(device);
   await expect(device.id("file-row")).toContainText("Licence.jpg");
 
   await device.id("back").click();
@@ -98,7 +106,7 @@ test("the ID wallet and security album ask for the PIN each time, and show nothi
   await device.button("Close").click();
 
   await device.id("open-security").click();
-  await enterPin(device);
+  await confirmPin(device);
   await expect(device.id("security-album")).toBeVisible();
   await addDocuments(device, [{ name: "Us.jpg", bytes: makeJpeg() }]);
   await expect(device.id("item-tile")).toHaveCount(1);

@@ -22,9 +22,9 @@ export async function addDocuments(device: Device, files: TestFile[]): Promise<v
   await device.id("add").click();
   const choosing = device.page.waitForEvent("filechooser");
   await device.id("add-documents").click();
-  await (await choosing).setFiles(
-    files.map(({ name, bytes }) => ({ name, mimeType: "", buffer: Buffer.from(bytes) })),
-  );
+  await (
+    await choosing
+  ).setFiles(files.map(({ name, bytes }) => ({ name, mimeType: "", buffer: Buffer.from(bytes) })));
   await device.id("import-done").click();
 }
 

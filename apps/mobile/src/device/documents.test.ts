@@ -53,7 +53,9 @@ describe("share-in", () => {
 
   test("on Android two files with one name both arrive, and the user's original stays", async () => {
     const { Paths } = await start("android");
-    const [first, second, original] = ["one", "two", "three"].map((text) => write(Paths.document, text, text));
+    const [first, second, original] = ["one", "two", "three"].map((text) =>
+      write(Paths.document, text, text),
+    );
     const copy = write(Paths.cache, "scan 100%.pdf", "two");
     const files = [
       { contentUri: first.uri, filePath: copy.path, fileName: "scan.pdf" },
@@ -96,12 +98,17 @@ test("a printed PDF is read and deleted, and one that lacks pages is refused", a
   let file;
   vi.doMock("react-native-quick-base64", () => ({ fromByteArray: () => "" }));
   vi.doMock("expo-print", () => ({
-    printToFileAsync: async () => ({ ...(file = write(Paths.cache, "out.pdf", "%PDF")), numberOfPages: 1 }),
+    printToFileAsync: async () => ({
+      ...(file = write(Paths.cache, "out.pdf", "%PDF")),
+      numberOfPages: 1,
+    }),
   }));
   const { printPdf } = await import("./print");
   const [paper, page] = [{ width: 595, height: 842 }, { jpeg: new Uint8Array(1) }];
 
   expect(toText(await printPdf({ paper, pages: [page] }))).toBe("%PDF");
-  await expect(printPdf({ paper, pages: [page, page] })).rejects.toMatchObject({ code: "pdfFailed" });
+  await expect(printPdf({ paper, pages: [page, page] })).rejects.toMatchObject({
+    code: "pdfFailed",
+  });
   expect(existsSync(file.path)).toBe(false);
 });
