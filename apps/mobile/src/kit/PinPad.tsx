@@ -82,7 +82,13 @@ export function PinPad({ onSubmit, notice, disabled }: PinPadProps) {
       <View style={styles.readout}>
         {busy && <Spinner />}
         {!busy && pin === "" && message ? (
-          <Text role="alert" tone="danger" testID="pin-message" style={styles.message}>
+          <Text
+            // A countdown would be read out every second.
+            role={disabled ? undefined : "alert"}
+            tone="danger"
+            testID="pin-message"
+            style={styles.message}
+          >
             {message}
           </Text>
         ) : null}

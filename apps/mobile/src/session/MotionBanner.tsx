@@ -11,13 +11,13 @@ import { Banner, useTranslation } from "../kit";
 import { getEngine } from "./engine";
 
 /** Undefined until the device has answered. Samples that arrive settle it, whatever was said. */
-export function useMotionAccess(): MotionAccess | undefined {
+export function useMotionAccess(wanted = true): MotionAccess | undefined {
   const { motion, ports } = getEngine();
   const heard = useStore(motion, ({ pose }) => !["off", "waiting", "silent"].includes(pose));
   const [access, setAccess] = useState<MotionAccess>();
   useEffect(() => {
-    ports.motion.access().then(setAccess, () => setAccess("unavailable"));
-  }, [ports, heard]);
+    if (wanted && !heard) ports.motion.access().then(setAccess, () => setAccess("unavailable"));
+  }, [ports, wanted, heard]);
   return heard ? "granted" : access;
 }
 
@@ -26,7 +26,7 @@ export function MotionBanner({ style }: { style?: ViewStyle }) {
   const { t } = useTranslation("security");
   const { motion, ports } = getEngine();
   const wanted = useStore(motion, ({ pose }) => pose !== "off");
-  if (useMotionAccess() !== "needsPermission" || !wanted) return null;
+  if (useMotionAccess(wanted) !== "needsPermission" || !wanted) return null;
 
   async function allow() {
     if ((await ports.motion.request()) !== "granted") throw new AppError("noPermission");

@@ -22,11 +22,11 @@ function PinQuestion({ reason, say }: { reason?: string; say: (yes: true | null)
  * The second authentication: biometrics where they are on, or else the open vault's own PIN.
  * False if the user gives up or the vault locks. It never throws.
  */
-export async function authenticate(reason?: string, { pinOnly = false } = {}): Promise<boolean> {
+export async function authenticate(reason?: string): Promise<boolean> {
   const engine = getEngine();
   const { session, biometrics } = engine.state.getState();
   if (!session) return false;
-  if (biometrics && !pinOnly && session.kind !== "decoy") {
+  if (biometrics && session.kind !== "decoy") {
     const prompt = i18n.t("biometrics.prompt", { ns: "lock" });
     const passed = await withSystemDialog(() => engine.confirmWithBiometrics(prompt)).then(
       () => true,

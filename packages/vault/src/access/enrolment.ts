@@ -6,6 +6,7 @@ import type { SignedIn } from "../account/sign-in.ts";
 import type { AccessContext } from "./context.ts";
 import type { Door } from "./door.ts";
 import { checkNewPin } from "./pin.ts";
+import { eraseMarked } from "./wipe.ts";
 
 export interface PinExtras {
   decoyPin?: string;
@@ -47,7 +48,11 @@ export function createEnrolment(context: AccessContext, door: Door, pinCost: Arg
   }
 
   async function wrapUnder(pin: string, { key, profile }: Newcomer): Promise<SecretKey> {
-    if (!keyring.exists) return keyring.create(pin, pinCost, key, profile);
+    if (!keyring.exists) {
+      // A wipe that failed part-way must not be forgotten under a new vault.
+      await eraseMarked(context);
+      return keyring.create(pin, pinCost, key, profile);
+    }
     const deviceKey = await keyring.rescue(key);
     await keyring.setPin(deviceKey, pin);
     return deviceKey;

@@ -27,7 +27,6 @@ const schema = z.object({
 });
 
 export type SecurityPreferences = z.output<typeof schema>;
-export type ShakeAction = SecurityPreferences["shakeAction"];
 export type IconVariant = SecurityPreferences["iconVariant"];
 
 const KEY = "security";

@@ -85,6 +85,16 @@ test("a wipe killed at any step has either not begun, or ends at the next launch
   }
 });
 
+test("a wipe that fails part-way is finished before the next vault is made", async () => {
+  const device = await fill(await Device.demo());
+  device.phone.process.failAt(1, /files.remove/u);
+  expect(await outcome(device.engine.wipe())).toBe("unknown");
+  device.engine.startDemo();
+  await device.engine.setPin("4444");
+  expect(device.phone.disk.paths()).toEqual([]);
+  expect(stateOf(device).security.iconVariant).toBe("default");
+});
+
 test("a reinstall reaches Welcome, whatever the Keychain kept", async () => {
   await using server = await startServer();
   const device = await fill(await Device.signUp(server, "ada", { platform: "ios" }));

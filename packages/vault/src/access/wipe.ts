@@ -18,11 +18,16 @@ export async function markWipe({ store, keyring }: AccessContext): Promise<void>
  * the Keychain entries of an earlier install.
  */
 export async function clearDevice(context: AccessContext): Promise<void> {
-  const { ports, state, link, store, keyring, slots, tries } = context;
+  const { ports, link } = context;
   await destroyDeviceSecret(ports);
   await ports.secrets.biometric.remove();
   await link.forget();
+  await eraseMarked(context);
+}
 
+/** Deletes what a wipe's marker names, if there is one. */
+export async function eraseMarked(context: AccessContext): Promise<void> {
+  const { ports, state, link, store, keyring, slots, tries } = context;
   const slotNames = await store.get<string[]>(MARKER);
   if (slotNames === null) return;
   for (const name of slotNames) await slots.erase(name);

@@ -1,7 +1,7 @@
 import type { MotionSample } from "../ports/index.ts";
 
 export const FACE_DOWN_G = -0.9;
-export const FACE_DOWN_MS = 1000;
+const FACE_DOWN_MS = 1000;
 const SHAKE_G = 2.5;
 /** A peak has ended only below this, so noise around the threshold is not a second one. */
 const CALM_G = 2;
