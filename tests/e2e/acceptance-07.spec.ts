@@ -26,7 +26,7 @@ test("a More Secure one-time photo opens once, and then its blob is gone", async
     await ada.id("item-tile").first().click();
     await ada.button(/^Continue/).click();
     for (const name of ["oneTime", ...switches]) await ada.id(`send-${name}`).click();
-    await ada.page.getByRole("dialog").getByRole("button", { name: "Send" }).click();
+    await ada.id("compose-send").click();
     await expect(ada.id("send-oneTime")).toBeHidden();
   }
 

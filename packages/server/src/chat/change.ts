@@ -35,9 +35,9 @@ export function announce(
   const now = context.now();
   const brief = event.event !== "message:new";
   for (const [userId, step] of steps) {
-    const views = messages
-      .filter((message) => message.sender_id === userId || message.recipient_position !== null)
-      .map((message) => viewOf(message, userId, now, brief));
+    const isInFeed = ({ sender_id, recipient_id, recipient_position }: Message) =>
+      sender_id === userId || (recipient_id === userId && recipient_position !== null);
+    const views = messages.filter(isInFeed).map((message) => viewOf(message, userId, now, brief));
     context.hub.send([userId], event, { ...step, now, messages: views });
   }
 }

@@ -43,6 +43,21 @@ test("sends in both directions at once, each repeated, are stored once and all l
   }
 });
 
+test("messages that are stored together reach only their own members", async () => {
+  const { server, signUp, ada, bob, send } = await startPair();
+  const [cat, dan] = [await signUp("cat"), await signUp("dan")];
+  const heard = [];
+  const onEvent = (_event, { messages = [] }) => heard.push(...messages.map(({ id }) => id));
+  const socket = await server.connect(bob.token, { onEvent, onClose() {} });
+  const [toBob, toDan, refused] = await Promise.all([
+    send(ada, bob),
+    send(cat, dan),
+    send(dan, bob, { boxKey: base64() }).catch(String),
+  ]).finally(socket.close);
+  expect([heard, refused]).toEqual([[toBob.id], "Error: keyChanged"]);
+  expect(await wholeFeed(dan)).toMatchObject([{ id: toDan.id, sealed: toDan.copies.envelope }]);
+});
+
 test("an expired message is withheld at once, then erased, and cannot be sent again", async () => {
   const { server, clock, ada, bob, ask, send } = await startPair();
   const blobId = newId();

@@ -7,7 +7,7 @@ import { serveAttachments } from "./attachments.ts";
 import { changeMessages, erased, findMessage } from "./change.ts";
 import { serveContacts } from "./contacts.ts";
 import { hasEnded, readFeed, viewOf } from "./feed.ts";
-import { sendMessage } from "./send.ts";
+import { serveSending } from "./send.ts";
 
 const CLAIM_MS = 60_000;
 
@@ -35,6 +35,7 @@ export function serveChat(router: Router, context: Context): void {
   const { db } = context;
   serveContacts(router, context);
   serveAttachments(router, context);
+  serveSending(router, context);
   context.sweeps.push(() => eraseExpired(context));
 
   /** Someone else's message gets the same answer as one that does not exist. */
@@ -48,8 +49,6 @@ export function serveChat(router: Router, context: Context): void {
   }
 
   router.handle(chatRoutes.feed, ({ from }, { userId }) => readFeed(context, userId, from));
-
-  router.listen(chatCalls.send, (input, { userId }) => sendMessage(context, userId, input));
 
   router.listen(chatCalls.react, async ({ id, copies }, { userId }) => {
     const message = await shownTo(userId, id);

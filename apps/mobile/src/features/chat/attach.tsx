@@ -1,13 +1,18 @@
+import Camera from "lucide-react-native/icons/camera";
 import FileText from "lucide-react-native/icons/file-text";
 import Images from "lucide-react-native/icons/images";
+import { useStore } from "zustand";
+import { createStore } from "zustand/vanilla";
+import type { StoreApi } from "zustand/vanilla";
 
 import type { Chat, Contact } from "@photo-vault/chat";
 import { AppError, limits, withOpen } from "@photo-vault/core";
 import { openOriginal, outgoingFiles } from "@photo-vault/vault";
 import type { OpenVault, Section } from "@photo-vault/vault";
 
-import { chooseOption, i18n } from "../../kit";
+import { chooseOption, i18n, SwitchRow, useTranslation } from "../../kit";
 import { pickItems } from "../../session/library";
+import { composePhoto, takeCapture } from "../../session/studio";
 import { nameOf } from "./Avatar";
 import { askAndSend } from "./SendSheet";
 
@@ -21,9 +26,44 @@ interface Sending {
 const MOST_AT_ONCE = 30;
 const t = i18n.getFixedT(null, "chat");
 
-/** Answers whether everything was queued. */
+const offByDefault = { oneTime: false, moreSecure: false, inBrowser: false };
+
+function OneTimeSwitches({ store }: { store: StoreApi<typeof offByDefault> }) {
+  const { t } = useTranslation("chat");
+  const choices = useStore(store);
+  const names = choices.oneTime
+    ? (["oneTime", "moreSecure", "inBrowser"] as const)
+    : (["oneTime"] as const);
+  return names.map((name) => (
+    <SwitchRow
+      key={name}
+      testID={`send-${name}`}
+      label={t(`switches.${name}`)}
+      detail={name === "oneTime" ? undefined : t(`switches.${name}Note`)}
+      on={choices[name]}
+      onChange={(on) => store.setState({ [name]: on })}
+    />
+  ));
+}
+
+async function sendComposed({ vault, chat, contact, replyToId }: Sending, itemId: string) {
+  const store = createStore(() => offByDefault);
+  const extras = contact.isSelf ? undefined : <OneTimeSwitches store={store} />;
+  const composed = await composePhoto(vault, itemId, { action: t("send"), extras });
+  if (!composed) return false;
+  const { oneTime, ...choices } = store.getState();
+  const options = { replyToId, oneTime: oneTime ? choices : undefined };
+  await chat.composer.sendFile(contact.id, composed.files[0], options);
+  return true;
+}
+
+/** One photo goes through Photo Compose. Answers whether everything was queued. */
 export async function sendItems(sending: Sending, itemIds: readonly string[]): Promise<boolean> {
   const { vault, chat, contact, replyToId } = sending;
+  const [first, second] = await vault.items.rows(itemIds);
+  const isPhoto = first?.type === "photo" || first?.type === "live";
+  if (isPhoto && !second) return sendComposed(sending, first.id);
+
   const sender = (id: string) => async (clean: boolean) => {
     const item = await vault.items.get(id);
     const [shown] = item.parts;
@@ -36,7 +76,9 @@ export async function sendItems(sending: Sending, itemIds: readonly string[]): P
   return askAndSend(nameOf(contact), itemIds.map(sender));
 }
 
-async function choose(vault: OpenVault, source: Section): Promise<string[] | null> {
+async function choose(vault: OpenVault, source: Section | "camera"): Promise<string[] | null> {
+  if (source === "camera")
+    return takeCapture(vault, { video: true }).then((id) => (id ? [id] : null));
   const question = { title: t(`attach.${source}`), action: i18n.t("continue") };
   return pickItems({ ...question, section: source, max: MOST_AT_ONCE });
 }
@@ -52,6 +94,7 @@ export async function attach(sending: Sending): Promise<boolean> {
         label: t("attach.documents"),
         testID: "attach-documents",
       },
+      { value: "camera", icon: Camera, label: t("attach.camera"), testID: "attach-camera" },
     ] as const,
   });
   const itemIds = source && (await choose(sending.vault, source));
