@@ -52,7 +52,10 @@ test("hold and drag selects without scrolling; the selection moves, goes and com
   await tiles.nth(7).click();
   await expect(device.id("viewer-original")).toBeVisible();
   expect(await device.page.getByTestId("item-tile").count()).toBeLessThan(41);
-  await device.id("back").click();
+  await touch.down({ x: 200, y: 300 });
+  await touch.move({ x: 205, y: 600 });
+  await touch.up();
+  await expect(device.id("album-screen")).toBeVisible();
   expect((await centreOf(tiles.nth(7))).y).toBeLessThan(before.y);
 
   await device.id("back").click();

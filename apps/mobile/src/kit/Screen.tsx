@@ -33,6 +33,8 @@ interface ScreenProps extends HeaderProps {
   wide?: boolean;
   /** Hides the status line, where it might speak of a vault that has just locked. */
   quiet?: boolean;
+  /** The screen has hidden the tab bar, so it keeps clear of the home bar itself. */
+  tabsHidden?: boolean;
   testID?: string;
 }
 
@@ -66,7 +68,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
 }
 
 export function Screen(props: ScreenProps) {
-  const { children, footer, scroll = true, wide, quiet, testID, ...header } = props;
+  const { children, footer, scroll = true, wide, quiet, tabsHidden, testID, ...header } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const inTabs = useInTabs();
@@ -75,7 +77,7 @@ export function Screen(props: ScreenProps) {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: inTabs ? 0 : insets.bottom,
+    paddingBottom: inTabs && !tabsHidden ? 0 : insets.bottom,
   };
   return (
     <View testID={testID} style={[styles.page, safe]}>

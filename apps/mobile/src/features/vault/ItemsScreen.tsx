@@ -73,6 +73,7 @@ export function ItemsScreen(props: ItemsScreenProps) {
     <Screen
       wide
       scroll={false}
+      tabsHidden={selecting}
       testID={testID}
       title={title}
       subtitle={subtitle}

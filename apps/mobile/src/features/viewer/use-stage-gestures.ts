@@ -17,6 +17,7 @@ import { bounded, MAX_ZOOM, swipeStep, TAP_ZOOM, zoomedAbout } from "./zoom-mode
 import type { Size } from "./zoom-model";
 
 const SETTLE = { duration: motion.enterMs };
+const DECIDE_DISTANCE = 6;
 const CLOSE_DISTANCE = 120;
 
 export interface StageEvents {
@@ -45,7 +46,7 @@ export function useStageGestures(stage: Stage) {
   const zoom = useSharedValue(1);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
-  const mode = useSharedValue<"page" | "close" | "move">("page");
+  const mode = useSharedValue<"undecided" | "page" | "close" | "move">("undecided");
 
   useEffect(() => slide.set(withTiming(rest, SETTLE)), [slide, rest]);
   useEffect(() => {
@@ -73,13 +74,16 @@ export function useStageGestures(stage: Stage) {
 
   const pan = usePanGesture({
     averageTouches: true,
-    onActivate: ({ velocityX, velocityY, numberOfPointers }) => {
+    onActivate: ({ numberOfPointers }) => {
       "worklet";
-      if (zoom.get() > 1 || numberOfPointers > 1) mode.set("move");
-      else mode.set(Math.abs(velocityY) > Math.abs(velocityX) ? "close" : "page");
+      mode.set(zoom.get() > 1 || numberOfPointers > 1 ? "move" : "undecided");
     },
     onUpdate: ({ changeX, changeY, translationX, translationY }) => {
       "worklet";
+      if (mode.get() === "undecided") {
+        if (Math.hypot(translationX, translationY) < DECIDE_DISTANCE) return;
+        mode.set(Math.abs(translationY) > Math.abs(translationX) ? "close" : "page");
+      }
       if (mode.get() === "move") {
         x.set(bounded(x.get() + changeX, picture.width, zoom.get(), frame.width));
         y.set(bounded(y.get() + changeY, picture.height, zoom.get(), frame.height));

@@ -1,6 +1,6 @@
 import { useVideoPlayer, VideoView } from "expo-video";
 import type { VideoPlayer } from "expo-video";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffectEvent, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 interface ClipProps {
@@ -22,7 +22,8 @@ export function Clip({ uri, onPlayer, onFail }: ClipProps) {
   const report = useEffectEvent((ready: VideoPlayer | null) => onPlayer?.(ready));
   const fail = useEffectEvent(onFail);
 
-  useEffect(() => {
+  // A layout effect, so that whoever holds the player lets go before it is released.
+  useLayoutEffect(() => {
     let started = false;
     const onStatus = ({ status }: Pick<VideoPlayer, "status">) => {
       if (status === "error") return fail();
