@@ -162,7 +162,7 @@ export class Outbox {
         await vault.account.live.ask(chatCalls.react, { id, copies });
       }
     } catch (error) {
-      if (![...refusals, "notFound"].includes(codeOf(error))) throw error;
+      if (![...refusals, "notFound", "badRequest"].includes(codeOf(error))) throw error;
     }
     await db.commit([["DELETE FROM chat_errands WHERE turn = ?", [errand.turn]]]);
     return true;

@@ -1,7 +1,10 @@
 import { writeFileSync } from "node:fs";
 
+import type * as FileSystem from "expo-file-system";
+
 /** Stands in for expo-audio's recorder: it fills a file in the cache, and is dead once released. */
-export function recorderDouble({ File, Paths }) {
+export function recorderDouble(fileSystem: unknown) {
+  const { File, Paths } = fileSystem as typeof FileSystem;
   return class Recorder {
     static latest: Recorder | undefined;
     file = new File(Paths.cache, "recording.m4a");

@@ -78,7 +78,7 @@ export async function sendItems(sending: Sending, itemIds: readonly string[]): P
 
 async function choose(vault: OpenVault, source: Section | "camera"): Promise<string[] | null> {
   if (source === "camera")
-    return takeCapture(vault, { video: true }).then((id) => (id ? [id] : null));
+    return takeCapture({ video: true }).then((id) => (id ? [id] : null));
   const question = { title: t(`attach.${source}`), action: i18n.t("continue") };
   return pickItems({ ...question, section: source, max: MOST_AT_ONCE });
 }
