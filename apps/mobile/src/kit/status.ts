@@ -33,7 +33,7 @@ export function showStatus(
   clearTimeout(timer);
   const action = undo && { label: i18n.t("undo"), onPress: undo };
   useStatus.setState({ status: { text, action, ...rest } });
-  if (rest.progress !== undefined) return;
+  if (rest.progress !== undefined || !useStatus.getState().status) return;
   if (!rest.sticky) timer = setTimeout(clearStatus, motion.statusMs);
   AccessibilityInfo.announceForAccessibility(text);
 }

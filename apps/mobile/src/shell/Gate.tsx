@@ -18,7 +18,10 @@ export function Gate() {
   const phase = useEngine((state) => state.phase);
   const session = useEngine((state) => state.session);
   return (
-    <Overlays key={session ? numberOf(session) : phase}>
+    <Overlays
+      key={session ? numberOf(session) : phase}
+      mute={phase === "locked" || phase === "busy"}
+    >
       {phase === "welcome" && <WelcomeScreen />}
       {phase === "pinSetup" && <PinSetupScreen />}
       {phase === "locked" && <LockScreen />}

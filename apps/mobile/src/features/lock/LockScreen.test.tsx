@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as icons from "expo-alternate-app-icons";
 import * as capture from "expo-screen-capture";
-import { AppState } from "react-native";
+import { AccessibilityInfo, AppState } from "react-native";
 import { beforeEach, expect, test, vi } from "vitest";
 
+import { confirm, showStatus } from "../../kit";
 import { getEngine } from "../../session/engine";
 import { enterPin, phone, renderApp, renderVault, tap } from "../../testing/app";
 
@@ -136,4 +137,18 @@ test("a third wrong PIN is logged even where the camera is refused", async () =>
   expect(await screen.findByTestId("intruder-entry")).toHaveTextContent(
     /The camera gave no picture/,
   );
+});
+
+test("a question or a report from work that ends after the lock is neither shown nor spoken", async () => {
+  await renderVault();
+  await act(() => getEngine().lock());
+  const spoken = vi.spyOn(AccessibilityInfo, "announceForAccessibility");
+  let answer;
+  await act(async () => {
+    showStatus("Holiday saved");
+    answer = await confirm({ title: "Delete Holiday?", action: "Delete" });
+  });
+  expect(answer).toBe(false);
+  expect(screen.queryByText(/Holiday/, { includeHiddenElements: true })).toBeNull();
+  expect(spoken).not.toHaveBeenCalled();
 });

@@ -3,7 +3,7 @@ import { useLayoutEffect, useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { clearStatus } from "../status";
+import { clearStatus, useStatus } from "../status";
 import { useQuestions } from "./dialogs";
 
 function OpenQuestions() {
@@ -20,14 +20,23 @@ function dismissAll() {
 
 /**
  * Draws sheets above its children. Give it a new key on every lock and unlock: unmounting closes
- * each sheet, answers an open question with no, and clears the status line.
+ * each sheet, answers an open question with no, and clears the status line. While `mute`, so
+ * does any question or status that comes later.
  */
-export function Overlays({ children }: { children: ReactNode }) {
+export function Overlays({ children, mute }: { children: ReactNode; mute?: boolean }) {
   useLayoutEffect(() => {
     // Work that ends just after a lock may still ask or report. The next vault must not see that.
     dismissAll();
     return dismissAll;
   }, []);
+  useLayoutEffect(() => {
+    if (!mute) return;
+    const stops = [
+      useQuestions.subscribe(({ open }) => open[0]?.dismiss()),
+      useStatus.subscribe(({ status }) => status && clearStatus()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [mute]);
   return (
     <View style={{ flex: 1 }}>
       <PortalProvider>
