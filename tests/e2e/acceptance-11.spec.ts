@@ -12,6 +12,13 @@ test("a device signed out from another returns to Welcome with its data wiped", 
 }) => {
   await signUp(device);
   const second = await newDevice();
+  await second.id("welcome-sign-up").click();
+  await second.id("username").fill("Ada");
+  await second.id("password").focus();
+  await expect(second.text(/This username is taken/u)).toBeVisible();
+  await second.id("username").fill("Ada2");
+  await expect(second.text(/This username is taken/u)).toBeHidden();
+  await second.page.reload();
   await signIn(second);
   await importFromGallery(second, [photo, video]);
   const sealedFiles = async () =>

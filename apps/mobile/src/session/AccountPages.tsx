@@ -5,9 +5,11 @@ import { useForm } from "react-hook-form";
 
 import { signInForm, signUpForm } from "@photo-vault/core";
 import type { SignInForm, SignUpForm } from "@photo-vault/core";
+import { isUsernameFree } from "@photo-vault/vault";
 
 import { Button, useTranslation } from "../kit";
 import { EmailField, NewPasswordField, PasswordField } from "./AccountFields";
+import { getEngine } from "./engine";
 import { FormField, FormPage, submitter } from "./FormPage";
 import { ResetPasswordPage } from "./ResetPasswordPage";
 import { ServerRow } from "./ServerRow";
@@ -27,6 +29,14 @@ export function SignUpPage({ body, onSubmit, onBack, children }: PageProps<SignU
     defaultValues: { email: "", username: "", password: "" },
   });
   const submit = submitter(form, onSubmit, { emailTaken: "email", usernameTaken: "username" });
+
+  // Only an early hint: signing up decides, and reports its own failures.
+  async function checkUsername() {
+    const typed = form.getValues("username");
+    const free = await isUsernameFree(getEngine().link, typed).catch(() => true);
+    if (free || form.getValues("username") !== typed) return;
+    form.setError("username", { message: "usernameTaken" });
+  }
   return (
     <FormPage
       title={t("signUp")}
@@ -47,6 +57,8 @@ export function SignUpPage({ body, onSubmit, onBack, children }: PageProps<SignU
         name="username"
         label={t("username")}
         hint={t("usernameHint")}
+        onBlur={() => void checkUsername()}
+        onChange={() => form.clearErrors("username")}
         autoComplete="off"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}

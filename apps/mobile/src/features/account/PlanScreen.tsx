@@ -33,7 +33,7 @@ function CurrentPlan({ plan: { tier, subscription }, usage }: { plan: Plan; usag
       <ValueRow
         testID="current-plan"
         label={t(`plan.tiers.${tier}`)}
-        value={t("vault:storage.used", used)}
+        detail={t("vault:storage.used", used)}
       />
       {subscription && standing && (
         <ValueRow
