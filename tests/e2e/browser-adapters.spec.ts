@@ -53,13 +53,18 @@ test("storage outlives a reload, refuses a second tab and reports a full disk", 
   expect(await second.evaluate(() => lab.opening.catch(lab.codeOf))).toBe("otherTab");
   await second.close();
 
-  await page.reload();
   const origin = new URL(page.url()).origin;
-  await devTools.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: 8_000_000 });
+  // The copy of the app's files must have stopped growing. This one is the last.
+  const kept = () =>
+    page.evaluate(async () => (await (await caches.open("app")).keys()).at(-1)?.url);
+  await expect.poll(kept).toContain("streaming-hash");
+  const { usage } = await page.evaluate(() => navigator.storage.estimate());
+  await devTools.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: usage });
+  await page.reload();
   const after = await page.evaluate(async () => {
     const { databases, files, secrets } = await lab.opening;
     const db = await databases.open("one");
-    const big = new Uint8Array(9_000_000);
+    const big = new Uint8Array(15_000_000);
     const file = await lab.withOpen(files.create("a/b"), (f) => f.write(big)).catch(lab.codeOf);
     const key = { id: "c", key: new Uint8Array(32) };
     const seal = await files.seal("a/c", key, lab.sourceOf(big)).catch(lab.codeOf);
@@ -284,7 +289,9 @@ test("camera files get upright previews, and cleaned HEIC files still decode", a
   expect(seen).toEqual(sizes);
 });
 
-test("what this browser records is cleaned, still plays, and is no video to the gallery", async ({ device: { page } }) => {
+test("what this browser records is cleaned, still plays, and is no video to the gallery", async ({
+  device: { page },
+}) => {
   const outcomes = await page.evaluate(async () => {
     const { previews } = await lab.opening;
     const stream = await navigator.mediaDevices.getUserMedia({ audio: true });

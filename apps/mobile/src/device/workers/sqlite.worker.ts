@@ -30,7 +30,7 @@ function holdStorage(): Promise<boolean> {
 async function openPool() {
   const sqlite = await loadSqlite();
   // Without preserveOnInitFailure, the library answers a failed start by deleting every database.
-  const options = { directory: "databases", preserveOnInitFailure: true };
+  const options = { directory: "databases", initialCapacity: 14, preserveOnInitFailure: true };
   const again = { ...options, forceReinitIfPreviouslyFailed: true };
   for (const deadline = performance.now() + TAKEOVER_MS; ;) {
     try {
@@ -82,7 +82,10 @@ const sqlite = {
     inTurn(async () => {
       const files = await pool;
       if (!files || databases.has(name)) return;
-      await files.reserveMinimumCapacity(files.getFileCount() + 2 * suffixes.length);
+      // On a full disk the vault must still open, with the spare files that it has, to free space.
+      await files
+        .reserveMinimumCapacity(files.getFileCount() + 2 * suffixes.length)
+        .catch(() => {});
       const db = new files.OpfsSAHPoolDb(`/${name}`);
       // With no shared memory, the write-ahead log needs the exclusive mode first.
       db.exec(`PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;
