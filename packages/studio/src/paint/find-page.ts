@@ -3,6 +3,8 @@
 import type { Corners, Point, Size } from "./jobs.ts";
 
 const SMALLEST_PAGE = 0.1;
+const SMALLEST_PATCH = 0.004;
+const ON_EDGE = 0.015;
 const LARGEST_PAGE = 0.98;
 /** How much of the outline must be paper. Print and pictures take the rest. */
 const LEAST_FILL = 0.55;
@@ -31,15 +33,18 @@ function thresholdOf(levels: Uint8Array): number {
   return threshold;
 }
 
-function largestLightPatch(levels: Uint8Array, width: number): number[] {
+/** Largest first. */
+function lightPatches(levels: Uint8Array, width: number): number[][] {
   const threshold = thresholdOf(levels);
   const unseen = levels.map((level) => (level > threshold ? 1 : 0));
-  let largest: number[] = [];
+  const patches: number[][] = [];
   for (let start = 0; start < unseen.length; start++) {
+    if (!unseen[start]) continue;
     const patch: number[] = [];
     const visit = (at: number) => {
-      if (unseen[at]) patch.push(at);
-      if (unseen[at]) unseen[at] = 0;
+      if (!unseen[at]) return;
+      unseen[at] = 0;
+      patch.push(at);
     };
     visit(start);
     for (const at of patch) {
@@ -48,9 +53,9 @@ function largestLightPatch(levels: Uint8Array, width: number): number[] {
       visit(at - width);
       visit(at + width);
     }
-    if (patch.length > largest.length) largest = patch;
+    if (patch.length > SMALLEST_PATCH * levels.length) patches.push(patch);
   }
-  return largest;
+  return patches.sort((one, other) => other.length - one.length);
 }
 
 /** Starts at the diagonal extremes, and moves each corner to where it encloses the most. */
@@ -67,22 +72,40 @@ function outlineOf(points: Point[]): Corners {
   return [a, b, c, d];
 }
 
+function isOnEdge(outline: Corners, point: Point): boolean {
+  return outline.some((from, at) => {
+    const to = outline[(at + 1) % 4] ?? from;
+    return Math.abs(sideOf(from, to, point)) < ON_EDGE * Math.hypot(to.x - from.x, to.y - from.y);
+  });
+}
+
 /** The corners of a light sheet on a darker ground, or null where the picture shows none. */
 export function findCorners(pixels: Uint8Array, { width, height }: Size): Corners | null {
   // Paper is light in every channel, which a bright wooden table is not.
   const levels = new Uint8Array(width * height).map((_, at) =>
     Math.min(pixels[4 * at] ?? 0, pixels[4 * at + 1] ?? 0, pixels[4 * at + 2] ?? 0),
   );
-  const patch = largestLightPatch(levels, width);
-  if (patch.length === 0) return null;
-  const corners = outlineOf(
-    patch.map((at) => ({
-      x: ((at % width) + 0.5) / width,
-      y: (Math.floor(at / width) + 0.5) / height,
-    })),
-  );
+  const outlineOfPatch = (patch: number[]) =>
+    outlineOf(
+      patch.map((at) => ({
+        x: ((at % width) + 0.5) / width,
+        y: (Math.floor(at / width) + 0.5) / height,
+      })),
+    );
+  const [largest, ...others] = lightPatches(levels, width);
+  if (!largest) return null;
+  let corners = outlineOfPatch(largest);
+  let paper = largest.length;
+  // A letterhead's band cuts a page in two. Parts of one sheet share its edges; a cup beside it does not.
+  for (const patch of others) {
+    const both = [...corners, ...outlineOfPatch(patch)];
+    const joined = outlineOf(both);
+    if (!both.every((corner) => isOnEdge(joined, corner))) continue;
+    corners = joined;
+    paper += patch.length;
+  }
   const [a, b, c, d] = corners;
   const area = (sideOf(a, b, c) + sideOf(a, c, d)) / 2;
-  const fill = patch.length / levels.length / area;
+  const fill = paper / levels.length / area;
   return area > SMALLEST_PAGE && area < LARGEST_PAGE && fill > LEAST_FILL ? corners : null;
 }

@@ -218,6 +218,18 @@ describe("a page", () => {
     );
   });
 
+  test("includes what a dark band cuts off, but not a cup beside it", async () => {
+    const picture = await draw(400, 300, (x, y) => {
+      const isPaper = x >= 100 && x < 260 && y >= 30 && y < 270 && (y < 60 || y > 90);
+      return isPaper || Math.hypot(x - 340, y - 200) < 35 ? white : [50, 40, 30];
+    });
+    const { corners } = await nodeDarkroom.paint({ kind: "findPage", picture });
+    const expected = [0.25, 0.1, 0.65, 0.1, 0.65, 0.9, 0.25, 0.9];
+    expect(corners.flatMap(({ x, y }) => [x, y])).toEqual(
+      expected.map((share) => expect.closeTo(share, 1.5)),
+    );
+  });
+
   test("is not made up where there is none", async () => {
     for (const colourAt of [
       () => white,

@@ -70,7 +70,8 @@ function Editor({ item, photo, swatch, draft, close }: EditorProps) {
   const { value: edit, changed, change, giveUp } = useDraft(draft, unedited);
   const [tool, setTool] = useState<keyof typeof tools>("filters");
   const [ratio, setRatio] = useState<number | null>(null);
-  const shown = useShown(photo, edit, tool === "crop") ?? { ...photo, bytes: photo.jpeg };
+  const untouched = draft.found ? undefined : { ...photo, bytes: photo.jpeg };
+  const shown = useShown(photo, edit, tool === "crop") ?? untouched;
   const { shape } = edit;
   const set = (part: Partial<Edit>) => change({ ...edit, ...part });
 
@@ -133,21 +134,23 @@ function Editor({ item, photo, swatch, draft, close }: EditorProps) {
         </>
       }
     >
-      <Fitted to={shown}>
-        {(box) => (
-          <>
-            <Painted bytes={shown.bytes} />
-            {tool === "crop" && (
-              <CropFrame
-                box={box}
-                crop={shape.crop}
-                ratio={ratio}
-                onChange={(crop) => set({ shape: { ...shape, crop } })}
-              />
-            )}
-          </>
-        )}
-      </Fitted>
+      {shown && (
+        <Fitted to={shown}>
+          {(box) => (
+            <>
+              <Painted bytes={shown.bytes} />
+              {tool === "crop" && (
+                <CropFrame
+                  box={box}
+                  crop={shape.crop}
+                  ratio={ratio}
+                  onChange={(crop) => set({ shape: { ...shape, crop } })}
+                />
+              )}
+            </>
+          )}
+        </Fitted>
+      )}
     </StagePage>
   );
 }

@@ -16,7 +16,7 @@ export function OriginalButton({ itemId }: { itemId: string }) {
   return (
     <Button
       kind="plain"
-      testID="viewer-original"
+      testID="open-original"
       label={t("editor.original")}
       onPress={() => navigation.dispatch(StackActions.push("Viewer", { itemId: originalId }))}
     />
