@@ -109,6 +109,23 @@ test("two people meet by QR code and talk", async ({ newDevice, server }, info) 
     await expect(bob.id("status-line").last()).toContainText("Saved to Imported");
   });
 
+  await test.step("a video from the camera plays, and goes when its sender deletes it", async () => {
+    await bob.page.keyboard.press("Escape");
+    await ada.id("attach").click();
+    await ada.id("attach-camera").click();
+    await ada.id("mode-video").click();
+    await ada.id("shutter").click();
+    await expect(ada.id("recording-time")).toHaveText(/0:(0[1-9]|[1-5])/);
+    await ada.id("shutter").click();
+    await ada.id("confirm").click();
+    await bob.page.getByRole("img", { name: "Video" }).click();
+    await expect(bob.id("video-seek")).toBeVisible();
+    await ada.page.getByRole("img", { name: "Video" }).click({ delay: 1000 });
+    await ada.id("delete").click();
+    await ada.id("confirm").click();
+    await expect(bob.id("attachment-viewer")).toBeHidden();
+  });
+
   const stored = [...(await ada.stored()), ...(await bob.stored()), ...(await server.stored())];
   expect(findPlaintext(stored, ["Dinner at", "Gladly", "Half a thought"])).toEqual([]);
 });
