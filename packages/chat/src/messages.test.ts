@@ -68,23 +68,26 @@ test("an attachment arrives whole, rests sealed, and goes everywhere with its me
   expect([server.pieces.size, await fileCount(ada), await fileCount(bob)]).toEqual([0, 0, 0]);
 });
 
-test.skipIf(sampleMedia.missing)("a shared-in photo loses its camera data unless told", async () => {
-  const { ada, bob } = await friends();
-  const { slot, localKey } = ada.device.vault;
-  const bytes = sampleMedia.read("iphone6_gps.jpg");
-  async function received(options) {
-    const file = { name: "IMG_0001.jpg", open: async () => sourceOf(bytes) };
-    const entry = await slot.inbox.open(localKey, await slot.inbox.put("share", [file], null));
-    const id = await ada.chat.composer.sendEntry(bob.id, entry, options);
-    await settle(ada, bob);
-    const message = await bob.chat.history.get(id);
-    const plain = Buffer.from(await readAll(bob.chat.attachments.open(message)));
-    return [message.attachment.name, plain.includes("iPhone 6")];
-  }
-  expect(await received(undefined)).toEqual(["photo.jpg", false]);
-  expect(await received({ clean: false })).toEqual(["IMG_0001.jpg", true]);
-  expect(await slot.inbox.ids("share")).toEqual([]);
-});
+test.skipIf(sampleMedia.missing)(
+  "a shared-in photo loses its camera data unless told",
+  async () => {
+    const { ada, bob } = await friends();
+    const { slot, localKey } = ada.device.vault;
+    const bytes = sampleMedia.read("iphone6_gps.jpg");
+    async function received(options) {
+      const file = { name: "IMG_0001.jpg", open: async () => sourceOf(bytes) };
+      const entry = await slot.inbox.open(localKey, await slot.inbox.put("share", [file], null));
+      const id = await ada.chat.composer.sendEntry(bob.id, entry, options);
+      await settle(ada, bob);
+      const message = await bob.chat.history.get(id);
+      const plain = Buffer.from(await readAll(bob.chat.attachments.open(message)));
+      return [message.attachment.name, plain.includes("iPhone 6")];
+    }
+    expect(await received(undefined)).toEqual(["photo.jpg", false]);
+    expect(await received({ clean: false })).toEqual(["IMG_0001.jpg", true]);
+    expect(await slot.inbox.ids("share")).toEqual([]);
+  },
+);
 
 test("offline sends wait through a kill, however long, and keep their order", async () => {
   const { ada, bob } = await friends();

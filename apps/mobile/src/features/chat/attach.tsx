@@ -10,7 +10,7 @@ import { AppError, limits, withOpen } from "@photo-vault/core";
 import { openOriginal, outgoingFiles } from "@photo-vault/vault";
 import type { OpenVault, Section } from "@photo-vault/vault";
 
-import { chooseOption, i18n, SwitchRow, useTranslation } from "../../kit";
+import { chooseOption, i18n, Rows, SwitchRow, useTranslation } from "../../kit";
 import { pickItems } from "../../session/library";
 import { composePhoto, takeCapture } from "../../session/studio";
 import { nameOf } from "./Avatar";
@@ -34,16 +34,20 @@ function OneTimeSwitches({ store }: { store: StoreApi<typeof offByDefault> }) {
   const names = choices.oneTime
     ? (["oneTime", "moreSecure", "inBrowser"] as const)
     : (["oneTime"] as const);
-  return names.map((name) => (
-    <SwitchRow
-      key={name}
-      testID={`send-${name}`}
-      label={t(`switches.${name}`)}
-      detail={name === "oneTime" ? undefined : t(`switches.${name}Note`)}
-      on={choices[name]}
-      onChange={(on) => store.setState({ [name]: on })}
-    />
-  ));
+  return (
+    <Rows>
+      {names.map((name) => (
+        <SwitchRow
+          key={name}
+          testID={`send-${name}`}
+          label={t(`switches.${name}`)}
+          detail={name === "oneTime" ? undefined : t(`switches.${name}Note`)}
+          on={choices[name]}
+          onChange={(on) => store.setState({ [name]: on })}
+        />
+      ))}
+    </Rows>
+  );
 }
 
 async function sendComposed({ vault, chat, contact, replyToId }: Sending, itemId: string) {
@@ -77,8 +81,7 @@ export async function sendItems(sending: Sending, itemIds: readonly string[]): P
 }
 
 async function choose(vault: OpenVault, source: Section | "camera"): Promise<string[] | null> {
-  if (source === "camera")
-    return takeCapture({ video: true }).then((id) => (id ? [id] : null));
+  if (source === "camera") return takeCapture({ video: true }).then((id) => (id ? [id] : null));
   const question = { title: t(`attach.${source}`), action: i18n.t("continue") };
   return pickItems({ ...question, section: source, max: MOST_AT_ONCE });
 }
