@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useKeys } from "../use-keys";
+import { countDialog } from "./open-dialogs";
 
 export interface DialogProps {
   label?: string;
@@ -11,6 +13,7 @@ export interface DialogProps {
 
 /** Keeps a screen reader inside a sheet, and lets the system's back gesture close it. */
 export function Dialog({ label, onClose, children }: DialogProps) {
+  useEffect(() => countDialog(), []);
   useKeys({ Escape: onClose });
   return (
     <View

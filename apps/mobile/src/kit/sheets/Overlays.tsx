@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { clearStatus, useStatus } from "../status";
 import { useQuestions } from "./dialogs";
+import { useOpenDialogs } from "./open-dialogs";
 
 function OpenQuestions() {
   // Questions from before a lock are still in the store at the first render, and must not be drawn.
@@ -24,6 +25,7 @@ function dismissAll() {
  * does any question or status that comes later.
  */
 export function Overlays({ children, mute }: { children: ReactNode; mute?: boolean }) {
+  const covered = useOpenDialogs((count) => count > 0);
   useLayoutEffect(() => {
     // Work that ends just after a lock may still ask or report. The next vault must not see that.
     dismissAll();
@@ -40,7 +42,13 @@ export function Overlays({ children, mute }: { children: ReactNode; mute?: boole
   return (
     <View style={{ flex: 1 }}>
       <PortalProvider>
-        <View style={{ flex: 1 }}>{children}</View>
+        <View
+          collapsable={false}
+          importantForAccessibility={covered ? "no-hide-descendants" : "auto"}
+          style={{ flex: 1 }}
+        >
+          {children}
+        </View>
         <OpenQuestions />
       </PortalProvider>
     </View>

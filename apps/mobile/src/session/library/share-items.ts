@@ -46,6 +46,7 @@ export async function shareFiles(
     kind: "share",
     destination: (files, signal) => withSystemDialog(() => saveOut.share(files, signal)),
     filesOf: async (item) => {
+      // Opening it brings an offloaded original here, which cleaning needs.
       await withOpen(openOriginal(vault, item, item.parts[0]), async () => {});
       // A share sheet takes one file, so a Live Photo goes as its still.
       return outgoingFiles(vault, { ...item, parts: [item.parts[0]] }, { clean });
