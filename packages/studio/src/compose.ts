@@ -7,17 +7,14 @@ import { develop, renderItem, withShown } from "./studio.ts";
 import type { Studio } from "./studio.ts";
 
 const SENT_EDGE = 4096;
-const PREVIEW_EDGE = 640;
 
 export const unmarked: Marks = { strokes: [], stamps: [] };
 
 export const isMarked = ({ strokes, stamps }: Marks): boolean => strokes.length + stamps.length > 0;
 
+/** Make a preview from these. The item's own would show what the marks cover. */
 export interface Composed {
   files: [SharedFile, ...SharedFile[]];
-  /** A small JPEG of what is sent. The item's own preview would show what the marks cover. */
-  preview: Uint8Array | null;
-  edited: boolean;
 }
 
 /** What to send. A marked photo is a new file, so it has no metadata and no Live Photo's clip. */
@@ -30,15 +27,12 @@ export async function compose(
   const { vault } = studio;
   if (!isMarked(marks)) {
     const files = await withShown(vault, item, () => outgoingFiles(vault, item, { clean }));
-    return { files, preview: await vault.items.preview(item), edited: false };
+    return { files };
   }
   const { jpeg } = await renderItem(vault, item, SENT_EDGE);
   const { bytes, mime } = await develop(studio, { kind: "flatten", picture: jpeg, marks });
-  const preview = await vault.ports.previews.render(sourceOf(bytes), mime, PREVIEW_EDGE);
   const open = async () => sourceOf(bytes);
   return {
     files: [{ name: "photo.jpg", mime, role: "original", size: bytes.length, open }],
-    preview: preview?.jpeg ?? null,
-    edited: true,
   };
 }

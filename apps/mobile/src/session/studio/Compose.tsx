@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 
+import { codeOf } from "@photo-vault/core";
 import { space } from "@photo-vault/design";
 import { compose, Draft, isMarked, renderItem, unmarked } from "@photo-vault/studio";
 import type { Composed } from "@photo-vault/studio";
@@ -25,7 +26,7 @@ interface Request {
 }
 
 type ComposeProps = Request & { answer: (composed: Composed | null) => void };
-type Loaded = { item: Item; photo: Rendering; draft: Draft<"marks"> };
+type Loaded = { item: Item; photo: Rendering | null; draft: Draft<"marks"> };
 
 function Composer({ item, photo, draft, action, extras, answer }: ComposeProps & Loaded) {
   const { t } = useTranslation("studio");
@@ -78,7 +79,11 @@ function Compose({ vault, itemId, ...props }: ComposeProps & { vault: OpenVault;
   const { t } = useTranslation("studio");
   const { data, error } = useLoaded(itemId, async () => {
     const item = await vault.items.get(itemId);
-    const photo = await renderItem(vault, item, SHOWN_EDGE);
+    const photo = await renderItem(vault, item, SHOWN_EDGE).catch((cause: unknown) => {
+      // A format that this device cannot draw can still be sent.
+      if (codeOf(cause) === "cannotEdit") return null;
+      throw cause;
+    });
     return { item, photo, draft: await Draft.open(vault, "marks", itemId) };
   });
   if (data) return <Composer {...props} {...data} />;

@@ -11,7 +11,11 @@ export function Fitted({ to, children }: { to: Size; children: (box: Size) => Re
   const scale = room && Math.min(room.width / to.width, room.height / to.height);
   const box = scale ? { width: to.width * scale, height: to.height * scale } : undefined;
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <View
+      testID="picture-room"
+      style={styles.room}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
       {box && (
         <View testID="picture" style={[styles.box, box]}>
           {children(box)}

@@ -9,16 +9,20 @@ import type { Unfinished } from "@photo-vault/studio";
 
 import { Banner, showError, useTranslation } from "../../kit";
 import { authenticate } from "../authenticate";
+import { useVault } from "../engine";
+import { perVault } from "../library/per-vault";
 import { useLibrary } from "../library/use-library";
-import { useStudio } from "./use-studio";
+import { studioOf } from "./use-studio";
+
+const finishOnce = perVault((vault) => finishCaptures(studioOf(vault)).catch(showError));
 
 /** For the first screen after an unlock: offers the edits and scans that were left unsaved. */
 export function UnfinishedBanners({ style }: { style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation(["studio", "common"]);
   const navigation = useNavigation();
-  const studio = useStudio();
+  const vault = useVault();
   const { data = [] } = useLibrary("unfinished", listUnfinished);
-  useEffect(() => void finishCaptures(studio).catch(showError), [studio]);
+  useEffect(() => void finishOnce(vault), [vault]);
 
   async function resume({ kind, subject, guarded }: Unfinished) {
     if (guarded && !(await authenticate())) return;

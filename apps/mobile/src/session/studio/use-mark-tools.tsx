@@ -11,7 +11,7 @@ import { linesOf } from "@photo-vault/studio";
 import type { Face, Marks, Stamp } from "@photo-vault/studio";
 import type { Rendering } from "@photo-vault/vault";
 
-import { Button, IconButton, prompt, Text, ToolBar, useTranslation } from "../../kit";
+import { Button, Empty, IconButton, prompt, Text, ToolBar, useTranslation } from "../../kit";
 import { Dial } from "./Dial";
 import { MarkedPhoto } from "./MarkedPhoto";
 import { Panel } from "./StagePage";
@@ -23,7 +23,11 @@ const STICKER_SIZE = 0.25;
 const LINE_SIZE = 0.08;
 
 /** The photo with its marks, and the controls that change them, for a page to place. */
-export function useMarkTools(photo: Rendering, marks: Marks, change: (marks: Marks) => void) {
+export function useMarkTools(
+  photo: Rendering | null,
+  marks: Marks,
+  change: (marks: Marks) => void,
+) {
   const { t } = useTranslation(["studio", "common"]);
   const [tool, setTool] = useState<keyof typeof tools>("pixelate");
   const [brush, setBrush] = useState(0.14);
@@ -61,6 +65,11 @@ export function useMarkTools(photo: Rendering, marks: Marks, change: (marks: Mar
     const lines = linesOf(text ?? "").length;
     if (text && lines > 0) add({ text }, LINE_SIZE * lines);
   }
+
+  if (!photo)
+    return {
+      picture: <Empty inset title={t("compose.cannotShow")} body={t("compose.cannotShowHelp")} />,
+    };
 
   const sizeRow = (
     <View style={styles.row}>

@@ -7,7 +7,7 @@ import { useVault } from "../engine";
 import { perVault } from "../library/per-vault";
 
 // A getter, so that Skia starts with the first picture that is drawn.
-const studioOf = perVault((vault): Studio => ({
+export const studioOf = perVault((vault): Studio => ({
   vault,
   get darkroom() {
     return darkroom;
