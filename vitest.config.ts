@@ -48,7 +48,13 @@ export default defineConfig({
     onConsoleLog: (log) => !noise.test(log),
     expect: { requireAssertions: true },
     projects: [
-      { test: { ...patience, name: "packages", include: ["packages/*/src/**/*.test.ts"] } },
+      {
+        test: {
+          ...patience,
+          name: "packages",
+          include: ["packages/*/src/**/*.test.ts", "tests/stored-data/*.test.ts"],
+        },
+      },
       {
         define: { __DEV__: "false" },
         resolve: { alias: { "react-native-quick-crypto": "node:crypto" } },

@@ -21,6 +21,9 @@ export interface PhoneOptions {
   server?: { handle: HttpHandler; connect?: Server["connect"] };
   /** Take the place of the simulated ones. */
   ports?: Partial<Ports>;
+  /** What an earlier run left in the key store and the settings. */
+  secrets?: [string, string][];
+  settings?: [string, string][];
 }
 
 /** A phone whose parts outlive the app's process, so that a test can kill the app and look. */
@@ -37,7 +40,15 @@ export class Phone {
   process: AppProcess;
   readonly #hardware: Ports;
 
-  constructor({ platform = "ios", name = "Test phone", server, ports }: PhoneOptions = {}) {
+  constructor({
+    platform = "ios",
+    name = "Test phone",
+    server,
+    ports,
+    ...left
+  }: PhoneOptions = {}) {
+    for (const [key, value] of left.secrets ?? []) this.keychain.values.set(key, value);
+    for (const [key, value] of left.settings ?? []) this.settings.set(key, value);
     this.gallery = new SimulatedGallery(platform);
     this.network.handler = server?.handle;
     this.network.sockets.connect = server?.connect;
