@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -16,12 +16,15 @@ import { ImportTotals } from "./ImportTotals";
 import { RemovalQuestion } from "./RemovalQuestion";
 import { RemovalSummary } from "./RemovalSummary";
 
+const noRows: readonly ImportRow[] = [];
 const renderRow = ({ item }: { item: ImportRow }) => <ImportRowView row={item} />;
 
 export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress">) {
   const { t } = useTranslation(["import", "common"]);
   const { imports, removal } = useVault();
   const { rows, preparing } = useStore(imports.state);
+  // The list draws after the rest of the screen, so that neither task holds up the motion sensor.
+  const listed = useDeferredValue(rows, noRows);
   const removing = useStore(removal.state, ({ phase }) => phase !== "idle");
   // An answer holds for these rows only, since "Import again" brings new ones to this same screen.
   const [answeredRow, setAnsweredRow] = useState<number>();
@@ -83,7 +86,7 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
       }
     >
       <FlashList
-        data={rows}
+        data={listed}
         keyExtractor={({ id }) => String(id)}
         renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
