@@ -11,6 +11,9 @@ import type { useRecording } from "./use-recording";
 const HOLD_MS = 500;
 const DISCARD_DISTANCE = 80;
 
+/** When it happened, not when a busy app got to it. A key press has only the second. */
+const timeOf = (event: GestureResponderEvent) => event.nativeEvent.timestamp ?? event.timeStamp;
+
 interface RecordButtonProps {
   recording: ReturnType<typeof useRecording>;
   onSend: () => Promise<unknown>;
@@ -24,17 +27,18 @@ export function RecordButton({ recording, onSend }: RecordButtonProps) {
   const active = recording.startedAt !== null;
   const send = () => void onSend().catch(showError);
 
-  function down({ nativeEvent }: GestureResponderEvent) {
-    press.current = { x: nativeEvent.pageX, at: performance.now(), began: !recording.isActive() };
+  function down(event: GestureResponderEvent) {
+    press.current = { x: event.nativeEvent.pageX, at: timeOf(event), began: !recording.isActive() };
     recording.start();
   }
 
-  function up({ nativeEvent }: GestureResponderEvent) {
+  function up(event: GestureResponderEvent) {
     const { current } = press;
     press.current = null;
     if (!current) return;
-    if (current.x - nativeEvent.pageX > DISCARD_DISTANCE) recording.discard().catch(showError);
-    else if (!current.began || performance.now() - current.at > HOLD_MS) send();
+    if (current.x - event.nativeEvent.pageX > DISCARD_DISTANCE)
+      recording.discard().catch(showError);
+    else if (!current.began || timeOf(event) - current.at > HOLD_MS) send();
   }
 
   return (
