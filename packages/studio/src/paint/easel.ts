@@ -25,6 +25,7 @@ export const sk = {
   stroke: 1,
   round: 1,
   replace: 1,
+  intersect: 1,
   jpeg: 3,
   png: 4,
   rgba: { colorType: 4, alphaType: 3 },
@@ -49,10 +50,14 @@ export function blank({ skia, own }: Easel, size: Size, colour: string): SkSurfa
   return surface;
 }
 
+/** By a transform: drawing into a rectangle ignores mipmaps, and would pick pixels, not average them. */
 export function drawScaled(canvas: SkCanvas, image: SkImage, to: Rect): void {
-  const whole = { x: 0, y: 0, ...sizeOf(image) };
-  const mipmaps = to.width < whole.width / 2 ? sk.mipmaps : sk.noMipmaps;
-  canvas.drawImageRectOptions(image, whole, to, sk.linear, mipmaps);
+  const mipmaps = to.width < image.width() / 2 ? sk.mipmaps : sk.noMipmaps;
+  canvas.save();
+  canvas.translate(to.x, to.y);
+  canvas.scale(to.width / image.width(), to.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, sk.linear, mipmaps);
+  canvas.restore();
 }
 
 /** The image with `edge` pixels on its longer side. */

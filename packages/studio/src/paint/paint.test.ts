@@ -133,6 +133,12 @@ describe("marks", () => {
     expect(one.at(0.5, 0.5)[0]).toBeLessThan(230);
   });
 
+  test("a cell of the mosaic is an average, never one of the pixels that it hides", async () => {
+    const strokes = [{ points: [{ x: 0.5, y: 0.5 }], size: 2 }];
+    const { pixels } = await flattened(noiseAt, { strokes });
+    expect(pixels.every((level, at) => at % 4 === 3 || Math.abs(level - 128) < 25)).toBe(true);
+  });
+
   test("a tap pixelates a dot, and nothing else", async () => {
     const checks = (x, y) => ((x + y) % 2 ? [0, 0, 0] : white);
     const result = await flattened(checks, {
