@@ -27,12 +27,14 @@ export const gallery: Gallery = {
     const found = await find(assetId).catch(rethrow);
     if (!found) return null;
     const { grant, path, handle } = found;
+    const { size, lastModified } = await handle.getFile().catch(rethrow);
     return {
       id: assetId,
       folder: idOf(grant, path.slice(0, -handle.name.length)),
       resources: [{ key: "file", role: "original", name: handle.name }],
       complete: true,
       redacted: false,
+      revision: `${size}/${lastModified}`,
     };
   },
 

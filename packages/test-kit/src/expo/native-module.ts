@@ -38,7 +38,7 @@ export function nativeModuleDouble(handset: Handset) {
         name,
         ordinal: asset.resources.slice(0, at).filter((other) => other.type === type).length,
       }));
-      return { resources, live: asset.live ?? false, burst: asset.burst ?? false };
+      return { resources, live: asset.live ?? false, burst: asset.burst ?? false, modified: 0 };
     }),
 
     exportResource: call((localId: string, type: number, ordinal: number, toUri: string) => {

@@ -25,6 +25,8 @@ export interface SimulatedAsset {
   redacted: boolean;
   /** Whether the user included it when granting limited access. */
   selected: boolean;
+  /** `edit` raises it. A test that changes the bytes itself makes an edit that leaves no sign. */
+  revision: number;
 }
 
 /** A gallery that tests fill, edit (change an asset in place) and make misbehave. */
@@ -63,6 +65,7 @@ export class SimulatedGallery {
       incomplete: false,
       redacted: false,
       selected: true,
+      revision: 0,
       ...traits,
     };
     this.assets.set(asset.id, asset);
@@ -87,6 +90,7 @@ export class SimulatedGallery {
   edit(assetId: string, bytes: Uint8Array): void {
     const [first] = this.get(assetId).resources;
     if (first) first.bytes = bytes;
+    this.get(assetId).revision++;
   }
 
   readonly port: Gallery = {
@@ -106,6 +110,7 @@ export class SimulatedGallery {
         })),
         complete: !asset.incomplete,
         redacted: asset.redacted,
+        revision: String(asset.revision),
       };
     },
 

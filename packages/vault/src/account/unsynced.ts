@@ -2,15 +2,20 @@ import { deviceRoutes } from "@photo-vault/core";
 
 import type { Library } from "../library/library.ts";
 import type { Slot } from "../storage/slot.ts";
+import { LIST, listOf } from "../storage/sql.ts";
 
 const REPORT_DELAY_MS = 2000;
+/** The inbox entries that are on their way into the vault: picks, share-ins, scan pages and captures. */
+const FUTURE_ITEMS = ["import", "share", "scan", "smooth"];
 
 /** What wiping this device would lose: items with no server copy, and changes not yet sent. */
 export async function countUnsynced({ db }: Slot): Promise<{ items: number; changes: number }> {
   const [counts] = await db.query<{ items: number; changes: number }>(
     `SELECT (SELECT COUNT(*) FROM records
-             WHERE sync_state IN ('localOnly', 'uploading', 'error') AND kind = 'item' AND purging = 0) AS items,
+             WHERE sync_state IN ('localOnly', 'uploading', 'error') AND kind = 'item' AND purging = 0)
+            + (SELECT COUNT(*) FROM inbox WHERE purpose IN ${LIST}) AS items,
             (SELECT COUNT(*) FROM records WHERE edits > 0 AND version > 0) AS changes`,
+    [listOf(FUTURE_ITEMS)],
   );
   return counts ?? { items: 0, changes: 0 };
 }

@@ -39,6 +39,11 @@ export async function openCloud(
 
   const copies = new LocalCopies(library, line, downloads, resend);
   library.items.fetchPreview = (item) => downloads.preview(item);
+  const download = (item: Item) => {
+    downloads.opened.add(item.id);
+    return downloads.originals(item);
+  };
+  library.items.fetchOriginals = download;
 
   const follow = rerun(async () => {
     await followFeed(library, line).catch(untilNextPoll);
@@ -108,10 +113,7 @@ export async function openCloud(
     sync,
     pull: () => followFeed(library, line),
     resend,
-    download(item) {
-      downloads.opened.add(item.id);
-      return downloads.originals(item);
-    },
+    download,
     placeFiles: copies.run,
     setOffload: (on) => copies.setOffload(on),
     offloadedBytes: () => copies.offloadedBytes(),

@@ -4,7 +4,7 @@ import type { ErrorCode } from "@photo-vault/core";
 import type { Api } from "../account/api.ts";
 import type { Clock } from "../ports/index.ts";
 
-const CALL_MS = 60_000;
+export const CALL_MS = 60_000;
 const PIECE_MS = 10 * 60_000;
 
 const outages: readonly ErrorCode[] = [
@@ -27,6 +27,7 @@ export function watchedApi(
   clock: Clock,
   stop: AbortSignal,
   onReach: (reachable: boolean) => void,
+  callMs = CALL_MS,
 ): Api {
   async function watch<Result>(
     ms: number,
@@ -39,8 +40,12 @@ export function watchedApi(
     const abort = () => controller.abort();
     const cancelDeadline = clock.after(ms, abort);
     for (const each of signals) each.addEventListener("abort", abort);
+    // A request that waits for a shared token refresh does not hear its own signal.
+    const ended = new Promise<never>((_resolve, reject) =>
+      controller.signal.addEventListener("abort", () => reject(new AppError("cancelled"))),
+    );
     try {
-      const result = await request(controller.signal);
+      const result = await Promise.race([request(controller.signal), ended]);
       onReach(true);
       return result;
     } catch (cause) {
@@ -55,8 +60,7 @@ export function watchedApi(
   }
 
   return {
-    call: (route, input, signal) =>
-      watch(CALL_MS, signal, (until) => api.call(route, input, until)),
+    call: (route, input, signal) => watch(callMs, signal, (until) => api.call(route, input, until)),
     putPiece: (blobId, index, bytes, signal) =>
       watch(PIECE_MS, signal, (until) => api.putPiece(blobId, index, bytes, until)),
     getPiece: (blobId, index, signal) =>

@@ -53,7 +53,8 @@ export async function importAssets(
     if (reading.status === "rejected") throw reading.reason;
     const item = await describeItem(library, bundle, reading.value, placement);
     written = filesOf(item);
-    const stored = await storeItem(library, item, async (outcome) => {
+    // An offloaded twin is not fetched: the original stays until a proof has done that.
+    const stored = await storeItem(library, item, "sound", async (outcome) => {
       const originals = [...new Set(inputs.map(({ asset }) => asset))].map((asset) => {
         const read = bundle.files.flatMap((file, index) =>
           inputs[index]?.asset === asset ? [{ ...file, key: inputs[index].key }] : [],

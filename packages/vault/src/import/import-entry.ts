@@ -5,7 +5,7 @@ import type { Library } from "../library/library.ts";
 import { filesOf } from "../library/model.ts";
 import { describeItem, readContents } from "./describe-item.ts";
 import type { Placement } from "./describe-item.ts";
-import { storeItem } from "./store-item.ts";
+import { fetchTwin, storeItem } from "./store-item.ts";
 import type { Stored } from "./store-item.ts";
 
 /** Turns an inbox entry into an item. Its files are sealed already and stay as they are. */
@@ -22,7 +22,7 @@ export async function importEntry(
   }));
   const item = await describeItem(library, entry, await readContents(ports, inputs), placement);
   try {
-    return await storeItem(library, item, async () => {
+    return await storeItem(library, item, await fetchTwin(library, item), async () => {
       // Throws if the entry was taken meanwhile, when its files may be another item's.
       await slot.inbox.open(library.localKey, entry.id);
       return [slot.inbox.handOver(entry.id)];

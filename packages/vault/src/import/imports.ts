@@ -3,6 +3,9 @@ import { AppError, limits } from "@photo-vault/core";
 import type { IncomingFile } from "../inbox/bundle.ts";
 import type { InboxEntry } from "../inbox/inbox.ts";
 import type { Library } from "../library/library.ts";
+import { builtInAlbums } from "../library/model.ts";
+import type { Item } from "../library/model.ts";
+import type { Original } from "../removal/originals.ts";
 import type { Arrival, ArrivalSource } from "./arrivals.ts";
 import type { Placement } from "./describe-item.ts";
 import { resumeBatches, startBatch } from "./gallery-batches.ts";
@@ -28,6 +31,25 @@ export class Imports extends ImportQueue {
   async fromGallery(picks: readonly GalleryPick[], placement: Placement): Promise<ImportRow[]> {
     checkCount(picks.length);
     return picks.length === 0 ? [] : this.add(startBatch(this.#library, picks, placement));
+  }
+
+  /** Imports kept originals anew, each into the album of its item, so that a protected one stays so. */
+  again(originals: readonly Original[]): Promise<ImportRow[]> {
+    return this.add(this.#batchesByAlbum(originals));
+  }
+
+  async #batchesByAlbum(originals: readonly Original[]): Promise<Job[]> {
+    const items = await this.#library.records.read<Item>(originals.map(({ itemId }) => itemId));
+    const albumIds = new Map(items.map(({ id, albumId }) => [id, albumId]));
+    const albumOf = ({ itemId }: Original) => albumIds.get(itemId) ?? builtInAlbums.imported;
+    const jobs: Job[][] = [];
+    for (const albumId of new Set(originals.map(albumOf))) {
+      const picks = originals
+        .filter((original) => albumOf(original) === albumId)
+        .map(({ assetId, name }) => ({ id: assetId, name }));
+      jobs.push(await startBatch(this.#library, picks, { albumId }));
+    }
+    return jobs.flat();
   }
 
   /** Copies from a system picker. Safe to call after a lock: the files then come in at the next unlock. */

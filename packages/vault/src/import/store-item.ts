@@ -21,18 +21,50 @@ async function findTwin({ records }: Library, item: Item): Promise<Item | undefi
   );
 }
 
-/** The new copy is given up only for one that is known to be whole. */
-async function isSound(library: Library, twin: Item): Promise<boolean> {
-  const [row] = await library.items.rows([twin.id]);
-  if (row?.syncState === "offloaded") return true;
+/** For an `unknown` twin, both copies are kept. */
+type Condition = "sound" | "damaged" | "unknown";
+
+const isDamage = (error: unknown) => ["damaged", "notFound"].includes(codeOf(error));
+
+const isOffloaded = async ({ items }: Library, { id }: Item) =>
+  (await items.rows([id]))[0]?.syncState === "offloaded";
+
+/** For a copy that may be the only one: fetches its offloaded twin, so that it can be checked. */
+export async function fetchTwin(library: Library, item: Item): Promise<Condition> {
+  const twin = await findTwin(library, item);
+  try {
+    if (twin && (await isOffloaded(library, twin))) await library.items.fetchOriginals?.(twin);
+    return "unknown";
+  } catch (error) {
+    return isDamage(error) ? "damaged" : "unknown";
+  }
+}
+
+/** The new copy is given up only for one that is whole, and that no removal has found damaged. */
+async function conditionOf(library: Library, twin: Item, ifOffloaded: Condition) {
+  if (await isOffloaded(library, twin)) {
+    const failedProofs = await library.slot.db.query(
+      "SELECT 1 FROM originals WHERE item_id = ? AND reason = 'damaged'",
+      [twin.id],
+    );
+    return failedProofs.length > 0 ? "damaged" : ifOffloaded;
+  }
   return readBack(library, twin).then(
-    () => true,
-    (error: unknown) => {
-      if (["damaged", "notFound"].includes(codeOf(error))) return false;
+    (): Condition => "sound",
+    (error: unknown): Condition => {
+      if (isDamage(error)) return "damaged";
       throw error;
     },
   );
 }
+
+const inheritedFrom = ({ albumId, name, favourite, expiresOn, reminderDays }: Item) => ({
+  albumId,
+  name,
+  favourite,
+  expiresOn,
+  reminderDays,
+});
 
 /**
  * Makes the item part of the vault, or finds that its content is there already. What `alongside`
@@ -41,27 +73,29 @@ async function isSound(library: Library, twin: Item): Promise<boolean> {
 export function storeItem(
   library: Library,
   item: Item,
+  ifOffloaded: Condition,
   alongside: (stored: Stored) => Promise<Statement[]>,
 ): Promise<Stored> {
   const { ports, records, slot } = library;
   const fileIds = filesOf(item).map(({ id }) => id);
   return records.inTurn(async () => {
     const twin = await findTwin(library, item);
+    const condition = twin && (await conditionOf(library, twin, ifOffloaded));
     const statements: Statement[] = [];
     let stored: Stored;
-    if (twin && (await isSound(library, twin))) {
+    if (twin && condition === "sound") {
       stored = { state: "duplicate", itemId: twin.id };
-      statements.push(slot.files.release(fileIds));
-      if (twin.deletedAt !== null) {
-        statements.push(
-          await records.put(records.stamped(twin, { deletedAt: null, albumId: item.albumId })),
-        );
-      }
+      // Stamped even outside the Trash, to outrank a deletion that this device has not heard of.
+      const place = twin.deletedAt === null ? {} : { albumId: item.albumId };
+      statements.push(
+        slot.files.release(fileIds),
+        await records.put(records.stamped(twin, { deletedAt: null, ...place })),
+      );
     } else {
       stored = { state: "stored", itemId: item.id };
       // A damaged twin gives its place to the new copy.
       const heir =
-        twin?.deletedAt === null ? { albumId: twin.albumId, favourite: twin.favourite } : undefined;
+        condition === "damaged" && twin?.deletedAt === null ? inheritedFrom(twin) : undefined;
       if (twin && heir)
         statements.push(await records.put(records.stamped(twin, { deletedAt: ports.clock.now() })));
       statements.push(await records.put({ ...item, ...heir }), slot.files.keep(fileIds));

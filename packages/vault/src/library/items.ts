@@ -25,6 +25,8 @@ const ROW = `id, album_id AS albumId, type, favourite, sort_time AS sortTime, de
 export class Items {
   /** Set by the cloud, for a preview that has not reached this device yet. */
   fetchPreview: ((item: Item) => Promise<void>) | undefined;
+  /** Set by the cloud, as its `download`. */
+  fetchOriginals: ((item: Item) => Promise<void>) | undefined;
   readonly #session: Session;
   readonly #records: Records;
   /** Tiles ask again at every change, and a failed decoding is slow. */

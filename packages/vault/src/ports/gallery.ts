@@ -21,6 +21,8 @@ export interface GalleryAsset {
   complete: boolean;
   /** True if reads may come back with the location blanked (Android without that permission). */
   redacted: boolean;
+  /** Differs after an ordinary edit. A quick sign of change, and never a proof of none. */
+  revision: string;
 }
 
 export interface Gallery {

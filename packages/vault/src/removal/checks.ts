@@ -10,7 +10,9 @@ import {
 } from "@photo-vault/core";
 import type { ByteSource, CryptoPort } from "@photo-vault/core";
 
+import { CALL_MS, watchedApi } from "../cloud/watched-api.ts";
 import type { Library } from "../library/library.ts";
+import { sizeOf } from "../library/model.ts";
 import type { Item } from "../library/model.ts";
 
 /** For each part's id, the SHA-256 of each piece of its sealed file. */
@@ -72,24 +74,47 @@ const contentOf = (item: Item) => [
   item.parts.map(({ id, size, sha256 }) => [id, size, sha256]),
 ];
 
+/** The server hashes all that a request names before it answers, and connections do not wait for ever. */
+const BYTES_PER_REQUEST = 1e9;
+const SLOWEST_BYTES_PER_MS = 10_000;
+
+async function confirm({ account, ports, signal }: Library, items: readonly Item[]) {
+  if (!account) throw new AppError("unavailable");
+  const requests: { ids: string[]; bytes: number }[] = [];
+  for (const item of items) {
+    const last = requests.at(-1);
+    if (last && last.bytes + sizeOf(item) <= BYTES_PER_REQUEST) {
+      last.ids.push(item.id);
+      last.bytes += sizeOf(item);
+    } else requests.push({ ids: [item.id], bytes: sizeOf(item) });
+  }
+  const held = [];
+  for (const { ids, bytes } of requests) {
+    const deadlineMs = CALL_MS + bytes / SLOWEST_BYTES_PER_MS;
+    const api = watchedApi(account.api, ports.clock, signal, () => {}, deadlineMs);
+    const reply = await api.call(recordRoutes.confirm, { ids });
+    if (reply.userId !== account.userId) throw new AppError("badReply");
+    held.push(...reply.records);
+  }
+  return held;
+}
+
 /**
  * Asks the server, now, whether it alone could give each item back: the record under this
  * account, and every piece that `readBack` proved. At most CONFIRM_BATCH items.
  */
 export async function askServer(
-  { account, records, signal }: Library,
+  library: Library,
   proven: readonly { item: Item; pieces: PieceHashes }[],
 ): Promise<Map<string, ServerVerdict>> {
-  if (!account) throw new AppError("unavailable");
-  const reply = await account.api.call(
-    recordRoutes.confirm,
-    { ids: proven.map(({ item }) => item.id) },
-    signal,
+  const { records } = library;
+  const answers = await confirm(
+    library,
+    proven.map(({ item }) => item),
   );
-  if (reply.userId !== account.userId) throw new AppError("badReply");
 
   const judge = async ({ item, pieces }: (typeof proven)[number]): Promise<ServerVerdict> => {
-    const held = reply.records.find(({ id }) => id === item.id);
+    const held = answers.find(({ id }) => id === item.id);
     if (!held) return "noRecord";
     if (held.sealed === null) return "trashed";
     const record = await records

@@ -5,6 +5,7 @@ import { AppError, codeOf, CONFIRM_BATCH, stopIfAborted } from "@photo-vault/cor
 
 import type { Library } from "../library/library.ts";
 import type { Item } from "../library/model.ts";
+import type { GalleryAsset } from "../ports/index.ts";
 import { batchesOf } from "../storage/sql.ts";
 import type { Original } from "./originals.ts";
 import type { KeepReason } from "./reasons.ts";
@@ -47,17 +48,15 @@ async function proveCopies(
   return verdicts;
 }
 
-/** Steps 1 and 4. They come last, as near to the deletion as they can be. */
-async function proveAsset(
+/** Judges the asset as a fresh look-up finds it. */
+async function judgeAsset(
   library: Library,
   original: Original,
-  item: Item,
+  judge: (asset: GalleryAsset) => Verdict | Promise<Verdict>,
 ): Promise<Verdict | "gone"> {
   try {
     const asset = await library.ports.gallery.describe(original.assetId);
-    if (!asset) return "gone";
-    const whole = steps.whole(original, asset, item);
-    return whole === "pass" ? await steps.unchanged(library, original) : whole;
+    return asset ? await judge(asset) : "gone";
   } catch (error) {
     return codeOf(error) === "noPermission" ? "noPermission" : "unreadable";
   }
@@ -75,13 +74,26 @@ async function liveItems(
 export async function prove(library: Library, originals: readonly Original[]) {
   const items = await liveItems(library, originals);
   const copies = await proveCopies(library, [...items.values()]);
-  const verdicts = await pLimit(SIDE_BY_SIDE).map(originals, async (original) => {
+  // Steps 1 and 4 come last, as near to the deletion as they can be.
+  const seen = new Map<Original, string>();
+  const hashed = await pLimit(SIDE_BY_SIDE).map(originals, async (original) => {
     const item = items.get(original.itemId);
     const copy = copies.get(original.itemId);
     if (!item || !copy) return "inTrash";
-    return copy === "pass" ? proveAsset(library, original, item) : copy;
+    if (copy !== "pass") return copy;
+    return judgeAsset(library, original, (asset) => {
+      seen.set(original, JSON.stringify(asset));
+      const whole = steps.whole(original, asset, item);
+      return whole === "pass" ? steps.unchanged(library, original) : whole;
+    });
   });
-  // The checks take time, in which an item can be put in the Trash.
+  // The checks take time, in which an asset can be edited and an item put in the Trash.
+  const verdicts = await pLimit(SIDE_BY_SIDE).map(originals, async (original, index) => {
+    if (hashed[index] !== "pass") return hashed[index];
+    return judgeAsset(library, original, (asset) =>
+      JSON.stringify(asset) === seen.get(original) ? "pass" : "changed",
+    );
+  });
   const stillLive = await liveItems(library, originals);
   // After a lock the steps fail for that reason alone, so their verdicts mean nothing.
   stopIfAborted(library.signal);

@@ -9,6 +9,7 @@ export type KeepReason =
   | "incomplete"
   | "damaged"
   | "notDurable"
+  | "noRoom"
   | "inTrash"
   | "notInVault"
   | "noPermission"

@@ -16,6 +16,7 @@ import {
 } from "@photo-vault/test-kit";
 
 import { deleteOriginals, prove } from "./proof.ts";
+import { keptReasons, removeAll } from "./testing/answers.ts";
 
 const CONFIRM = recordRoutes.confirm.path;
 const damages = {
@@ -23,18 +24,6 @@ const damages = {
   "is cut short": (bytes) => bytes.subarray(0, -20),
   "is missing": () => null,
 };
-
-const keptReasons = async ({ vault }) =>
-  Object.fromEntries(
-    (await vault.removal.ledger.kept()).map(({ reason, ids }) => [reason, ids.length]),
-  );
-
-/** Says yes to every listed original, and returns how many stayed for each reason. */
-async function removeAll(device) {
-  const { removal } = device.vault;
-  await removal.remove((await removal.ledger.kept()).flatMap(({ ids }) => ids));
-  return keptReasons(device);
-}
 
 describe.each(platforms)("on %s", (platform) => {
   let server, device, gallery;

@@ -6,7 +6,7 @@ import type { ErrorCode } from "@photo-vault/core";
 
 import type { Cloud } from "../cloud/cloud.ts";
 import type { Library } from "../library/library.ts";
-import type { ItemRow } from "../library/model.ts";
+import type { Item, ItemRow } from "../library/model.ts";
 import { batchesOf } from "../storage/sql.ts";
 import { Ledger } from "./ledger.ts";
 import type { Original } from "./originals.ts";
@@ -107,12 +107,27 @@ export class Removal {
         phase: "deleting",
         verifiedItems: new Set([...verifiedItems, ...proof.originals.map(({ itemId }) => itemId)]),
       }));
-      return new Map([...hopeless, ...failed, ...(await deleteOriginals(proof))]);
+      const deleted = await deleteOriginals(proof);
+      // A lock takes the key, but what was deleted must still be recorded.
+      await this.#insistOn(
+        [...deleted.keys()].filter((each) => deleted.get(each) === "removed"),
+      ).catch(() => {});
+      return new Map([...hopeless, ...failed, ...deleted]);
     });
     const removed = originals.filter((original) => outcomes.get(original) === "removed");
     this.state.setState((state) => ({ removed: [...state.removed, ...removed] }));
     await this.ledger.settle(outcomes);
     return outcomes;
+  }
+
+  /**
+   * Whoever deleted one of these items on another device, offline or during the system's question,
+   * still had its original. This later change undoes that, before custody lets a tombstone act.
+   */
+  async #insistOn(removed: readonly Original[]): Promise<void> {
+    if (!this.#cloud) return;
+    const itemIds = [...new Set(removed.map(({ itemId }) => itemId))];
+    await this.#library.records.change<Item>(itemIds, { deletedAt: null });
   }
 
   /** Names the plain reasons before any hashing, and fetches offloaded copies. It can only keep, never allow. */
@@ -139,6 +154,7 @@ export class Removal {
       await this.#cloud.download(await this.#library.items.get(row.id));
       return undefined;
     } catch (error) {
+      if (codeOf(error) === "diskFull") return "noRoom";
       return ["damaged", "notFound"].includes(codeOf(error)) ? "damaged" : "waitingForBackup";
     }
   }

@@ -17,13 +17,14 @@ async function blanksLocation(): Promise<boolean> {
 /** An asset is one file, and its id is a content URI that reads it in place. */
 export const androidGallery: Pick<Gallery, "describe" | "open"> = {
   async describe(id) {
-    const { filename, uri } = await new Asset(id).getInfo();
+    const { filename, modificationTime, uri } = await new Asset(id).getInfo();
     return {
       id,
       folder: uri.slice(0, uri.lastIndexOf("/")),
       resources: [{ key: KEY, role: "original", name: filename }],
       complete: true,
       redacted: await blanksLocation(),
+      revision: String(modificationTime),
     };
   },
 

@@ -111,7 +111,7 @@ export const iosGallery: Pick<Gallery, "describe" | "open"> = {
     const listed = await vaultDevice?.listResources(localIdOf(id)).catch(() => undefined);
     if (listed === null) return null;
     const contents = listed?.resources.length ? contentsOf(listed) : await contentsByLibrary(id);
-    return { id, folder: null, redacted: false, ...contents };
+    return { id, folder: null, redacted: false, revision: String(listed?.modified), ...contents };
   },
 
   open: (id, key) =>

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@photo-vault/design";
-import { builtInAlbums } from "@photo-vault/vault";
 import type { KeptGroup } from "@photo-vault/vault";
 
 import {
@@ -50,12 +49,9 @@ export function KeptCard({ group }: { group: KeptGroup }) {
   }
   async function reimport() {
     if (!(await allowGallery())) return;
-    const picks = (await removal.ledger.read(group.ids)).map(({ assetId, name }) => ({
-      id: assetId,
-      name,
-    }));
+    const originals = await removal.ledger.read(group.ids);
     await imports.dismiss();
-    imports.fromGallery(picks, { albumId: builtInAlbums.imported }).catch(showError);
+    imports.again(originals).catch(showError);
     navigation.navigate("ImportProgress");
   }
   async function forget() {

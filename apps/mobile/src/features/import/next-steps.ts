@@ -12,6 +12,7 @@ export const nextSteps: Record<KeepReason, readonly NextStep[]> = {
   incomplete: ["reimport"],
   damaged: ["reimport"],
   notDurable: ["retry"],
+  noRoom: ["retry"],
   inTrash: ["trash", "retry"],
   notInVault: ["reimport"],
   noPermission: ["allow"],

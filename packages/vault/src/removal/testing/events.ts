@@ -2,6 +2,7 @@ import { AppError, recordRoutes } from "@photo-vault/core";
 import { flipBit, jsonReply, makeHeic, makeJpeg, makeMov, makeMp4 } from "@photo-vault/test-kit";
 import type { SimulatedResource } from "@photo-vault/test-kit";
 
+import { removeAll } from "./answers.ts";
 import type { World } from "./world.ts";
 
 /** `choice` is a random whole number that picks the event's details. */
@@ -29,11 +30,6 @@ const newAssets: ((world: World) => string)[] = [
   (world) => world.asset(0)?.id ?? world.device.phone.gallery.add(photo()),
 ];
 
-async function removeAll({ device }: World): Promise<void> {
-  const { removal } = device.vault;
-  await removal.remove((await removal.ledger.kept()).flatMap(({ ids }) => ids));
-}
-
 /** Arms a fault for some port call of the work that comes next. */
 function during(work: WorldEvent, fault: (world: World, choice: number) => unknown): WorldEvent {
   return (world, choice) => {
@@ -49,7 +45,7 @@ const work = {
     const ids = [world.device.phone.gallery.add(photo()), pick(newAssets, choice)(world)];
     return world.attempt(world.device.importAssets(ids));
   },
-  remove: (world) => world.attempt(removeAll(world)),
+  remove: (world) => world.attempt(removeAll(world.device)),
 } satisfies Record<string, WorldEvent>;
 
 const faults: Record<string, WorldEvent> = {
@@ -91,6 +87,20 @@ export const events: Record<string, WorldEvent> = {
   async "lose a server record"(world, choice) {
     const item = await world.item(choice);
     if (item) await world.server.db.deleteFrom("records").where("id", "=", item.id).execute();
+  },
+  async "restore the server to before an import"(world, choice) {
+    const restore = await world.server.backUp();
+    await work.import(world, choice);
+    // At once, or at the worst moment: after the next sync, just before its proof.
+    if ((choice >> 4) % 2 === 0) return restore();
+    const { network } = world.device.phone;
+    let restoring: Promise<void> | undefined;
+    network.intercept = async (request, forward) => {
+      if (request.path === recordRoutes.confirm.path) await (restoring ??= restore());
+      return forward();
+    };
+    await work.remove(world);
+    network.intercept = undefined;
   },
   "change the network"({ device: { phone } }, choice) {
     const nonsense = choice % 4 === 0;
