@@ -53,3 +53,4 @@ export type { SharedItem } from "./sharing/shared-record.ts";
 export type { Share } from "./sharing/shares.ts";
 export type { Sharing } from "./sharing/sharing.ts";
 export * from "./documents/pdf-html.ts";
+export { noteCameraAlbum } from "./import/left-behind.ts";

@@ -7,7 +7,7 @@ import { vaultDevice } from "../../modules/vault-device";
 import { createFile, openFile } from "./phone/file-streams";
 import { dataFolder, deleteEntry } from "./phone/folders";
 import { translated } from "./phone/native-errors";
-import { sweepCopies, takeLeftBehind } from "./phone/temporary";
+import { eraseTemporary, sweepCopies, takeLeftBehind } from "./phone/temporary";
 
 const ROOT = "files";
 
@@ -35,5 +35,6 @@ export const files: Files = {
   freeBytes: async () => Paths.availableDiskSpace,
   isPermanent: async () => true,
   sweepTemporary: () => translated("unknown", sweepCopies),
+  eraseTemporary: () => translated("unknown", eraseTemporary),
   takeLeftBehind: () => translated("unknown", takeLeftBehind),
 };

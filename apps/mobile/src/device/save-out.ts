@@ -1,7 +1,7 @@
 import { Directory, Paths } from "expo-file-system";
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { AppError, stopIfAborted, withOpen } from "@photo-vault/core";
 
@@ -32,8 +32,9 @@ async function withCopy(
     ? ""
     : Paths.extname(neutralName(file.mime));
   const folder = scratchFolder();
-  const giveBack = borrow(folder.uri);
   let wait = 0;
+  // The receiver's coming to the front is what locks the vault. Any other lock sweeps the file.
+  const giveBack = borrow(folder.uri, () => wait === 0 || AppState.currentState !== "active");
   try {
     const { uri } = await withOpen(file.open(), (source) =>
       copyInto(folder, safeFileName(file.name + ending), source, signal),

@@ -60,3 +60,15 @@ export function useSession(): Session {
 export function withSystemDialog<Result>(open: () => Promise<Result>): Promise<Result> {
   return getEngine().withSystemDialog(open);
 }
+
+/**
+ * Wrap slow work that a lock does not end, such as a request, before asking or reporting anything
+ * after it. It throws `locked` if a lock came meanwhile, when the screen may be the decoy's.
+ */
+export function unlessLocked<Result>(work: Promise<Result>): Promise<Result> {
+  const { state } = getEngine();
+  const { lock } = state.getState();
+  return work.finally(() => {
+    if (state.getState().lock !== lock) throw new AppError("locked");
+  });
+}

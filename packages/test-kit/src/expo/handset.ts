@@ -45,6 +45,7 @@ export class Handset {
   diskFull = false;
   /** The answer to the system's delete question, biometric prompt and folder picker. */
   userAgrees = true;
+  appState: "active" | "background" = "active";
   galleryBroken = false;
   /** What the next system picker returns. */
   picked: { name: string; bytes: Uint8Array; assetId?: string }[] = [];

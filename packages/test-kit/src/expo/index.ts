@@ -85,7 +85,11 @@ export function libraryDoubles(handset: Handset, sensors: SensorsDouble): Record
       },
     },
     "react-native": {
-      AppState: { currentState: "active" },
+      AppState: {
+        get currentState() {
+          return handset.appState;
+        },
+      },
       PermissionsAndroid: { check: async () => handset.locationGranted },
       Platform: { OS: handset.platform, Version: handset.ios ? "18.0" : 35 },
     },

@@ -31,7 +31,7 @@ export async function eraseMarked(context: AccessContext): Promise<void> {
   const slotNames = await store.get<string[]>(MARKER);
   if (slotNames === null) return;
   for (const name of slotNames) await slots.erase(name);
-  for (const file of (await ports.files.takeLeftBehind?.()) ?? []) file.release();
+  await ports.files.eraseTemporary?.();
   await ports.settings.clear();
   // The server's address is how the user gets back in, and tells nothing about the vault.
   await link.setAddress(link.status.getState().address).catch(() => {});

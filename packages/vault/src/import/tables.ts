@@ -7,4 +7,5 @@ export const importTables: Migrations = [
        batch_id TEXT, position INTEGER, state TEXT NOT NULL, item_id TEXT, error TEXT,
        PRIMARY KEY (batch_id, position))`,
   ],
+  ["CREATE TABLE camera_album (only INTEGER PRIMARY KEY CHECK (only = 1), id TEXT NOT NULL)"],
 ];

@@ -100,6 +100,8 @@ export async function exportItems(
         result.failed.push({ id, code });
       }
     }
+    // The caller reports the result, and after a lock the screen may be another vault's.
+    stopIfAborted(vault.signal);
     return result;
   } finally {
     for (const signal of signals) signal?.removeEventListener("abort", stop);

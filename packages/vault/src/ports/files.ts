@@ -1,5 +1,12 @@
 import type { ByteSink, ByteSource, FileKey, StreamOptions } from "@photo-vault/core";
 
+interface LeftBehind {
+  name: string;
+  fromCamera: boolean;
+  open(): Promise<ByteSource>;
+  release(): void;
+}
+
 /** The app's private folder, kept out of system backups. Paths are relative, with "/". */
 export interface Files {
   /** Makes missing folders and replaces an existing file. This and its writes throw `diskFull`. */
@@ -21,5 +28,7 @@ export interface Files {
    * Captures and share-ins that an earlier launch never sealed. They may be the only copy, so no
    * sweep takes them. Each is handed out once, and `release` deletes it. Only phones have any.
    */
-  takeLeftBehind?(): Promise<{ name: string; open(): Promise<ByteSource>; release(): void }[]>;
+  takeLeftBehind?(): Promise<LeftBehind[]>;
+  /** For a wipe: deletes all temporary plaintext, only copies and files in use included. */
+  eraseTemporary?(): Promise<void>;
 }

@@ -13,7 +13,7 @@ import {
   TEST_PIN,
 } from "@photo-vault/test-kit";
 import { leaveFile } from "@photo-vault/test-kit/expo";
-import { builtInAlbums, createEngine } from "@photo-vault/vault";
+import { builtInAlbums, createEngine, noteCameraAlbum } from "@photo-vault/vault";
 
 import { launch, newHandset } from "../testing/launch";
 
@@ -162,8 +162,32 @@ describe.each(platforms)("what a kill leaves unsealed on %s", (platform) => {
     expect(handset.temporaryFiles()).toHaveLength(1);
   });
 
-  test("goes with a wipe", async () => {
-    const { handset, engine } = await killedWithFiles();
+  test("goes to the protected album that the camera was open for, if the camera made it", async () => {
+    const { handset, engine, vault, close } = await killedWithFiles();
+    await engine.unlock(TEST_PIN);
+    await soon(() => expect(handset.temporaryFiles()).toEqual([]));
+    await noteCameraAlbum(vault(), builtInAlbums.idWallet);
+    await vault().imports.idle();
+    await close();
+    leaveFile(handset, "Caches/Camera", "passport.jpg", makeJpeg());
+    leaveFile(handset, handset.ios ? "AppGroup" : "Caches", "shared.jpg", makeJpeg());
+    const next = await startApp(handset);
+    await next.engine.unlock(TEST_PIN);
+    await next.vault().imports.idle();
+    const rows = await next.vault().items.rowsWhere("TRUE ORDER BY album_id", []);
+    expect(rows.map(({ albumId }) => albumId)).toEqual([
+      "idWallet",
+      "imported",
+      "imported",
+      "imported",
+    ]);
+  });
+
+  test("goes with a wipe, as does what this launch has not sealed yet", async () => {
+    const { handset, engine, temporary } = await killedWithFiles();
+    for (const folder of ["Caches/Camera", "Caches/ImagePicker", "Caches/Audio"]) {
+      temporary.incomingFile(leaveFile(handset, folder, "new.jpg", makeJpeg()), "new.jpg");
+    }
     await engine.wipe();
     expect(handset.temporaryFiles()).toEqual([]);
   });

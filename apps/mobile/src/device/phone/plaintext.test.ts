@@ -119,13 +119,15 @@ describe.each(platforms)("plaintext on %s", (platform) => {
     await expect(saveOut.toFiles(1)).rejects.toMatchObject({ code: "cancelled" });
   });
 
-  test("a shared file stays for Android's receiver, and goes by the next launch", async () => {
+  test("a shared file outlasts only a lock behind Android's receiver", async () => {
     const { handset, ports, saveOut } = await start();
+    handset.appState = "background";
     await saveOut.share([outgoing("a.jpg", "image/jpeg")], signal);
     await ports.files.sweepTemporary();
     expect(handset.shared).toEqual([{ name: "a.jpg", bytes }]);
     expect(handset.temporaryFiles()).toHaveLength(handset.ios ? 0 : 1);
-    await (await launch(handset)).ports.files.sweepTemporary();
+    handset.appState = "active";
+    await ports.files.sweepTemporary();
     expect(handset.temporaryFiles()).toEqual([]);
   });
 });

@@ -24,9 +24,10 @@ const COPY_FOLDERS = [
 ];
 
 /** Cache folders where a file may be the only copy, until it is sealed. */
-const CAPTURE_FOLDERS = ["Camera", "DocumentScanner", "ExpoAudio", "Audio"];
+const CAMERA = "Camera";
+const CAPTURE_FOLDERS = [CAMERA, "DocumentScanner", "ExpoAudio", "Audio"];
 
-const holds = new Set<{ path: string }>();
+const holds = new Set<{ path: string; applies(): boolean }>();
 
 const cacheFolder = (name: string) => new Directory(Paths.cache, name);
 
@@ -41,11 +42,12 @@ function shareFolders(): Directory[] {
 
 const entriesOf = (folder: Directory) => (folder.exists ? folder.list() : []);
 
-const isHeld = (uri: string) => [...holds].some(({ path }) => isWithin(pathOf(uri), path));
+const isHeld = (uri: string) =>
+  [...holds].some(({ path, applies }) => isWithin(pathOf(uri), path) && applies());
 
 /** Keeps a file or folder from sweeps and from `takeLeftBehind`. Returns what ends the hold. */
-export function hold(uri: string): () => void {
-  const entry = { path: pathOf(uri) };
+export function hold(uri: string, applies = () => true): () => void {
+  const entry = { path: pathOf(uri), applies };
   holds.add(entry);
   return () => void holds.delete(entry);
 }
@@ -63,8 +65,8 @@ export function discard(uri: string): void {
 }
 
 /** Holds a file while it is needed. Returns what ends the hold and deletes it. */
-export function borrow(uri: string): () => void {
-  const release = hold(uri);
+export function borrow(uri: string, applies?: () => boolean): () => void {
+  const release = hold(uri, applies);
   return () => {
     release();
     discard(uri);
@@ -123,15 +125,26 @@ export function sweepCopies(): void {
   for (const folder of [...COPY_FOLDERS.map(cacheFolder), ...systemTemporary()]) sweep(folder);
 }
 
+/** Every capture, recording and share-in that is on disk. */
+function onlyCopies(): File[] {
+  return [...CAPTURE_FOLDERS.map(cacheFolder), ...shareFolders()]
+    .flatMap(entriesOf)
+    .filter((entry) => entry instanceof File)
+    // expo-asset keeps the app's own fonts and pictures in Android's cache.
+    .filter(({ name }) => !/^(\.|ExponentAsset-)/.test(name));
+}
+
+export function eraseTemporary(): void {
+  holds.clear();
+  sweepCopies();
+  for (const { uri } of onlyCopies()) discard(uri);
+}
+
 let foundAtLaunch: File[] = [];
 
 /** For the launch, when every capture, recording and share-in that is there predates this process. */
 export function noteLeftBehind(): void {
-  foundAtLaunch = [...CAPTURE_FOLDERS.map(cacheFolder), ...shareFolders()]
-    .flatMap(entriesOf)
-    .filter((entry) => entry instanceof File)
-    // expo-asset keeps the app's own fonts and pictures in Android's cache.
-    .filter(({ name, size }) => size > 0 && !/^(\.|ExponentAsset-)/.test(name));
+  foundAtLaunch = onlyCopies().filter(({ size }) => size > 0);
 }
 
 /** Leaves out a share-in that started the app: by now it is held, or sealed and gone. */
@@ -139,5 +152,8 @@ export function takeLeftBehind() {
   return foundAtLaunch
     .splice(0)
     .filter(({ exists, uri }) => exists && !isHeld(uri))
-    .map(({ uri, name }) => incomingFile(uri, name));
+    .map(({ uri, name }) => ({
+      ...incomingFile(uri, name),
+      fromCamera: isWithin(pathOf(uri), pathOf(cacheFolder(CAMERA).uri)),
+    }));
 }

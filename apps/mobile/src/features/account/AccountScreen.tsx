@@ -7,7 +7,7 @@ import { checkIn, countUnsynced, signOut } from "@photo-vault/vault";
 
 import { confirm, LinkRow, Rows, Screen, useTranslation, ValueRow } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
-import { getEngine, useEngine, useSession } from "../../session/engine";
+import { getEngine, unlessLocked, useEngine, useSession } from "../../session/engine";
 
 function SignOutRow() {
   const { t } = useTranslation("account");
@@ -15,7 +15,7 @@ function SignOutRow() {
 
   async function ask() {
     const { link, state, wipe } = getEngine();
-    const reached = await checkIn(link);
+    const reached = await unlessLocked(checkIn(link));
     const { items, changes } = await countUnsynced(slot);
     const { hasDecoy, hasKeptDemo } = state.getState();
     const warnings = [

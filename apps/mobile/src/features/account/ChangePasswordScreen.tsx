@@ -9,7 +9,7 @@ import { changePassword } from "@photo-vault/vault";
 import { Button, showStatus, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { NewPasswordField, PasswordField } from "../../session/AccountFields";
-import { getEngine, useEngine, useSession } from "../../session/engine";
+import { getEngine, unlessLocked, useEngine, useSession } from "../../session/engine";
 import { FormPage, submitter } from "../../session/FormPage";
 import { ResetPasswordPage } from "../../session/ResetPasswordPage";
 
@@ -28,9 +28,13 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
     navigation.goBack();
     showStatus(t("password.changed"));
   }
-  const submit = submitter(form, (values) => changePassword(link, key, values).then(done), {
-    notYourPassword: "password",
-  });
+  const submit = submitter(
+    form,
+    (values) => unlessLocked(changePassword(link, key, values)).then(done),
+    {
+      notYourPassword: "password",
+    },
+  );
 
   if (forgot) {
     return (

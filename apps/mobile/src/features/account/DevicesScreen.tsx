@@ -15,6 +15,7 @@ import {
   useTranslation,
   ValueRow,
 } from "../../kit";
+import { unlessLocked } from "../../session/engine";
 import { useAccount, useServer } from "../../session/use-server";
 import { Unanswered } from "./Unanswered";
 
@@ -34,7 +35,7 @@ function OtherDevice({ device, onChange }: { device: Device; onChange: () => voi
 
   async function revoke() {
     // The list may have been open for a while, and the question must rest on the newest count.
-    const { devices } = await api.call(deviceRoutes.list, {});
+    const { devices } = await unlessLocked(api.call(deviceRoutes.list, {}));
     const newest = devices.find((other) => other.id === id);
     const agreed = await confirm({
       title: t("devices.question", { name }),
@@ -43,7 +44,7 @@ function OtherDevice({ device, onChange }: { device: Device; onChange: () => voi
       danger: true,
     });
     if (!agreed) return;
-    await api.call(deviceRoutes.revoke, { id }).finally(onChange);
+    await unlessLocked(api.call(deviceRoutes.revoke, { id })).finally(onChange);
     showStatus(t("devices.done", { name }));
   }
 

@@ -20,7 +20,7 @@ import {
   useTranslation,
   ValueRow,
 } from "../../kit";
-import { useVault } from "../../session/engine";
+import { unlessLocked, useVault } from "../../session/engine";
 import { useAccount, useServer } from "../../session/use-server";
 import { Unanswered } from "./Unanswered";
 
@@ -81,7 +81,7 @@ export function PlanScreen() {
       body: t("plan.localStore"),
       action: t("plan.subscribe"),
     });
-    if (agreed) settle(await billing.purchase(offer.tier, offer.period));
+    if (agreed) settle(await unlessLocked(billing.purchase(offer.tier, offer.period)));
   }
 
   const footer = canBuy && (
@@ -96,7 +96,7 @@ export function PlanScreen() {
       <Button
         kind="plain"
         label={t("plan.restore")}
-        onPress={() => billing.restore().then(settle)}
+        onPress={() => unlessLocked(billing.restore()).then(settle)}
       />
     </>
   );

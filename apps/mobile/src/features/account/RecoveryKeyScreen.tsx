@@ -6,7 +6,7 @@ import { markRecoveryKeySaved, replaceRecoveryKey, unsavedRecoveryKey } from "@p
 import { Banner, Button, confirm, Screen, showStatus, Text, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { authenticate } from "../../session/authenticate";
-import { getEngine, useSession } from "../../session/engine";
+import { getEngine, unlessLocked, useSession } from "../../session/engine";
 import { useServer } from "../../session/use-server";
 import { PasswordPage } from "./PasswordPage";
 import { RecoveryKeyCard } from "./RecoveryKeyCard";
@@ -31,7 +31,7 @@ export function RecoveryKeyScreen({ navigation }: ScreenProps<"RecoveryKey">) {
       action: t("recovery.finish"),
     };
     if (!(await confirm(question))) return;
-    await markRecoveryKeySaved(link, recoveryKey).finally(answer.reload);
+    await unlessLocked(markRecoveryKeySaved(link, recoveryKey)).finally(answer.reload);
     navigation.goBack();
     showStatus(t("recovery.done"));
   }

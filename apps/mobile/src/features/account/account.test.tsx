@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { expect, onTestFinished, test } from "vitest";
 
+import { deviceRoutes } from "@photo-vault/core";
 import { accountOf, startServer } from "@photo-vault/test-kit";
 
 import { enterPin, phone, renderApp, tap, testPin } from "../../testing/app";
@@ -15,8 +16,9 @@ async function renderAccount(options = {}) {
   await act(async () => {
     await engine.link.setAddress("vault.example.com");
     await engine.signUp(accountOf("ada"));
-    await engine.setPin(testPin);
+    await engine.setPin(testPin, { decoyPin: "1111" });
   });
+  return engine;
 }
 
 test("the recovery key shows only after the PIN, and can be copied", async () => {
@@ -39,4 +41,26 @@ test("Plan says when it is offline, and when the server sells nothing", async ()
   await tap("retry");
   await screen.findByText("Purchases are unavailable on this server.");
   expect(screen.queryByTestId("subscribe")).toBeNull();
+});
+
+test("a question that waited for the server is not asked in the decoy", async () => {
+  const engine = await renderAccount();
+  const { slot } = engine.state.getState().session;
+  const { promise: open, resolve: letThrough } = Promise.withResolvers();
+  let answering;
+  phone.network.intercept = (request, forward) =>
+    request.path === deviceRoutes.checkIn.path ? (answering = open.then(forward)) : forward();
+  onTestFinished(() => (phone.network.intercept = undefined));
+  for (const step of ["tab-settings", "setting-account", "sign-out"]) await tap(step);
+  await act(async () => {
+    engine.lock();
+    await engine.unlock("1111");
+  });
+  await screen.findByTestId("tab-settings");
+  await act(async () => {
+    letThrough();
+    await answering;
+    for (let turn = 0; turn < 20; turn++) await slot.db.query("SELECT 1");
+  });
+  expect(screen.queryByTestId("confirm")).toBeNull();
 });

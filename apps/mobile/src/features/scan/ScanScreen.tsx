@@ -126,7 +126,7 @@ function Scanner({ albumId, kept, draft, navigation }: ScannerProps) {
         />
       }
     >
-      {!saving && <CameraStage facing="back" mode="photo" onLens={setLens} />}
+      {!saving && <CameraStage albumId={albumId} facing="back" mode="photo" onLens={setLens} />}
     </StagePage>
   );
 }

@@ -3,6 +3,7 @@ import type { ErrorCode } from "@photo-vault/core";
 import type { Sharing } from "@photo-vault/vault";
 
 import { i18n, showStatus } from "../../kit";
+import { unlessLocked } from "../../session/engine";
 import { pickItems } from "../../session/library";
 
 const t = i18n.getFixedT(null, "sharing");
@@ -23,7 +24,7 @@ async function addWithStatus(sharing: Sharing, shareId: string, ids: readonly st
       action: cancel,
     });
     try {
-      await sharing.add(shareId, id);
+      await unlessLocked(sharing.add(shareId, id));
       added++;
     } catch (error) {
       cause = codeOf(error);
@@ -32,7 +33,7 @@ async function addWithStatus(sharing: Sharing, shareId: string, ids: readonly st
       if (!ownFaults.includes(cause)) break;
     }
   }
-  await sharing.open(shareId).refresh();
+  await unlessLocked(sharing.open(shareId).refresh());
   if (failed.length === 0) return showStatus(t("added", { count: added }));
   showStatus(t("notAdded", { count: failed.length, cause: i18n.t(cause, { ns: "errors" }) }), {
     failed: true,

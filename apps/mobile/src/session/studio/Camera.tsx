@@ -131,7 +131,7 @@ function Camera({ albumId, once, video = true, answer }: CameraProps) {
           )
         }
       >
-        <CameraStage facing={facing} mode={mode} onLens={setLens} />
+        <CameraStage albumId={albumId} facing={facing} mode={mode} onLens={setLens} />
       </StagePage>
     </Dialog>
   );

@@ -1,23 +1,29 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { noteCameraAlbum } from "@photo-vault/vault";
+
 import { cameraAccess } from "../../device/camera-access";
 import type { Lens, ViewfinderProps } from "../../device/types";
 import { Viewfinder } from "../../device/Viewfinder";
 import { microphone } from "../../device/voice";
 import { Empty, errorText, showStatus, useTranslation } from "../../kit";
-import { withSystemDialog } from "../engine";
+import { useVault, withSystemDialog } from "../engine";
 import { useLoaded } from "./use-studio";
 
 interface CameraStageProps extends Pick<ViewfinderProps, "facing" | "mode"> {
+  /** Where its captures go. */
+  albumId: string;
   /** Null while the camera is not ready. */
   onLens: (lens: Lens | null) => void;
 }
 
-function Attempt({ onLens, retry, ...view }: CameraStageProps & { retry: () => void }) {
+function Attempt({ albumId, onLens, retry, ...view }: CameraStageProps & { retry: () => void }) {
   const { t } = useTranslation(["studio", "common"]);
+  const vault = useVault();
   const [failure, setFailure] = useState<unknown>();
   const { data: access, error = failure } = useLoaded("access", async () => {
+    await noteCameraAlbum(vault, albumId);
     const camera = await withSystemDialog(cameraAccess.request);
     const wantsSound = camera && view.mode === "video";
     const sound = wantsSound && (await withSystemDialog(microphone.request));
