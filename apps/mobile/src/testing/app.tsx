@@ -8,7 +8,7 @@ export { phone, sensors } from "./phone";
 
 configure({ asyncUtilTimeout: 20_000 });
 
-const testPin = "2580";
+export const testPin = "2580";
 
 /** The whole app at Welcome, over the real engine. The device is wiped when the test ends. */
 export async function renderApp() {

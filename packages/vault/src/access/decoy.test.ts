@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { Device, startServer, TEST_PIN } from "@photo-vault/test-kit";
+import { accountOf, Device, startServer, TEST_PIN } from "@photo-vault/test-kit";
 
 import { DECOY_PIN, demoWithDecoy, outcome, relock, stateOf, WRONG_PIN } from "./testing/doors.ts";
 
@@ -80,4 +80,18 @@ test("every PIN costs one derivation and two decryptions to try", async () => {
       "crypto.decrypt",
     ]);
   }
+});
+
+test("a slow Forgot PIN cannot open the real vault over a decoy that was unlocked meanwhile", async () => {
+  await using server = await startServer();
+  const device = await Device.signUp(server);
+  await device.engine.setDecoyPin(DECOY_PIN);
+  device.engine.lock();
+  const { promise: open, resolve: letThrough } = Promise.withResolvers();
+  device.phone.network.intercept = (_request, forward) => open.then(forward);
+  const forgot = outcome(device.engine.signIn(accountOf("ada")));
+  await device.unlock(DECOY_PIN);
+  letThrough();
+  expect(await forgot).toBe("cancelled");
+  expect(stateOf(device)).toMatchObject({ phase: "open", session: { kind: "decoy" } });
 });

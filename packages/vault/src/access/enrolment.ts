@@ -30,7 +30,12 @@ export function createEnrolment(context: AccessContext, door: Door, pinCost: Arg
     if (!phases.includes(state.getState().phase)) throw new AppError("forbidden");
   }
 
-  function askForPin(next: Newcomer): void {
+  /** The server may answer after the user has gone `from` that screen, and into another vault. */
+  function askForPin(next: Newcomer, from: string): void {
+    if (state.getState().phase !== from) {
+      next.key.destroy();
+      throw new AppError("cancelled");
+    }
     door.hold(next.key, door.signal);
     newcomer = next;
     state.setState({ phase: "pinSetup" });
@@ -42,9 +47,10 @@ export function createEnrolment(context: AccessContext, door: Door, pinCost: Arg
     const ownerId = keyring.exists ? keyring.ring.ownerId : undefined;
     if (ownerId === null) throw new AppError("forbidden");
     const { signal } = door;
+    const { phase } = state.getState();
     const entry = await authenticate(ownerId);
     door.hold(entry.key, signal);
-    askForPin({ ...entry, opensItems: true });
+    askForPin({ ...entry, opensItems: true }, phase);
   }
 
   async function wrapUnder(pin: string, { key, profile }: Newcomer): Promise<SecretKey> {
@@ -82,11 +88,11 @@ export function createEnrolment(context: AccessContext, door: Door, pinCost: Arg
     isDemoSetup: () => newcomer?.profile === null,
     startDemo(): void {
       expectPhase("welcome");
-      askForPin({ key: keyring.randomKey(), profile: null, opensItems: false });
+      askForPin({ key: keyring.randomKey(), profile: null, opensItems: false }, "welcome");
     },
     async signUp(form: SignUpForm): Promise<void> {
       expectPhase("welcome");
-      askForPin({ ...(await signUp(link, form)), opensItems: false });
+      askForPin({ ...(await signUp(link, form)), opensItems: false }, "welcome");
     },
     /** On the Lock screen this is "Forgot PIN": only the device's own account is let in. */
     signIn: (form: SignInForm) => enterWith((ownerId) => signIn(link, form, ownerId)),
