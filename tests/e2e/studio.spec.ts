@@ -25,6 +25,13 @@ import {
 
 const near = (...levels) => levels.map((level) => expect.closeTo(level, -1.6));
 
+async function subscribe(device) {
+  await device.button("See plans").click();
+  await choose(device, "tier-plus", "subscribe", "confirm");
+  await expect(device.id("current-plan")).toContainText("Plus");
+  await device.id("back").click();
+}
+
 async function lockAndResume(device) {
   await lockFaceDown(device);
   await unlock(device);
@@ -65,6 +72,35 @@ test("an edit outlives a lock and becomes a version beside its original", async 
   expect(findPlaintext(await device.stored(), [flag, version, "mirrored"])).toEqual([]);
 });
 
+test("a paid plan cuts a part out of the middle of a video", async ({ device }, info) => {
+  const path = info.outputPath("clip.mp4");
+  ffmpeg([
+    "-f",
+    "lavfi",
+    "-i",
+    "testsrc2=320x240:r=10:d=6",
+    "-g",
+    "10",
+    "-sc_threshold",
+    "0",
+    path,
+  ]);
+  await signUp(device);
+  await openAlbumWith(device, [{ name: "clip.mp4", bytes: readFileSync(path) }]);
+  await choose(device, "item-tile", "action-more", "action-trim", "trim-split");
+  await subscribe(device);
+  await expect(device.id("needs-plan")).toBeHidden();
+  await device.id("trim-split").click();
+  await expect(device.id("trim-part")).toHaveCount(2);
+  await dragTo(device.id("trim-end"), device.id("trim-bar"), 0.5 / 6, 1);
+  await device.id("trim-part").last().click();
+  await dragTo(device.id("trim-start"), device.id("trim-bar"), 4.8 / 6, 0);
+  await expect(device.id("trim")).toContainText("Keeps 0:01.5 of 0:06.0");
+  await device.id("studio-save").click();
+  await expect(device.id("open-original")).toBeVisible();
+  expect(probe((await shownFile(device)).path).seconds).toBeCloseTo(1.5, 0);
+});
+
 test("a HEIC is edited at full size, with curves on a paid plan", async ({ device }) => {
   test.skip(sampleMedia.missing);
   const name = "iphone7_gps.heic";
@@ -72,10 +108,7 @@ test("a HEIC is edited at full size, with curves on a paid plan", async ({ devic
   await openAlbumWith(device, [{ name, bytes: sampleMedia.read(name) }]);
   await choose(device, "item-tile", "action-more", "action-edit");
   await device.id("tool-curves").click();
-  await device.button("See plans").click();
-  await choose(device, "tier-plus", "subscribe", "confirm");
-  await expect(device.id("current-plan")).toContainText("Plus");
-  await device.id("back").click();
+  await subscribe(device);
   await device.page.getByRole("radio", { name: "Red" }).click();
   await dragTo(device.button("Blacks"), device.id("editor"), 0.1, 0);
   await device.id("studio-save").click();
@@ -93,6 +126,11 @@ test("a collage is arranged and saved", async ({ device }) => {
   );
   await openAlbumWith(device, photos);
   await choose(device, "select", "select-all", "action-more", "action-collage");
+  const topPicture = device.id("collage-cell").first().locator("img");
+  const wasOnTop = await topPicture.getAttribute("src");
+  await device.id("collage-cell").first().click();
+  await device.id("collage-cell").last().click();
+  await expect(device.id("collage-cell").last().locator("img")).toHaveAttribute("src", wasOnTop);
   await device.page.getByRole("radio", { name: "Rows" }).click();
   await lockAndResume(device);
   await expect(device.page.getByRole("radio", { name: "Rows" })).toBeChecked();

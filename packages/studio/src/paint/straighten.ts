@@ -34,6 +34,6 @@ export function paintPage(easel: Easel, job: Extract<Job, { kind: "straighten" }
   canvas.scale(surface.width(), surface.height());
   canvas.concat(easel.skia.Matrix(ontoSquare(job.corners)));
   canvas.scale(1 / image.width(), 1 / image.height());
-  canvas.drawImageOptions(image, 0, 0, sk.linear, sk.noMipmaps);
+  canvas.drawImageOptions(image, 0, 0, sk.linear, scale < 0.5 ? sk.mipmaps : sk.noMipmaps);
   return encode(easel, surface);
 }

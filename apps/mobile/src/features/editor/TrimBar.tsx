@@ -34,7 +34,11 @@ export function TrimBar({ duration, spans, selected, time, onSelect, onEdge }: T
   const across = (seconds: number) => (seconds / duration) * width;
   const span = spans[selected];
   return (
-    <View style={styles.bar} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      testID="trim-bar"
+      style={styles.bar}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {spans.map(({ start, end }, index) => (
         <Tap
           key={index}
