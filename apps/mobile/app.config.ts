@@ -1,18 +1,11 @@
 import type { ExpoConfig } from "expo/config";
 
+import permissionTexts from "./plugins/permission-texts.json" with { type: "json" };
+
 const appId = process.env.VAULT_APP_ID ?? "app.photovault.mobile";
 const ink = "#141414";
 
-const usage = {
-  camera:
-    "The camera takes photos and scans for your vault, reads contact codes and, if you turn that on, photographs whoever enters wrong PINs.",
-  faceId: "Face ID unlocks your vault.",
-  localNetwork: "Your backup server may be on your own network.",
-  microphone: "The microphone records voice messages and the sound of your videos.",
-  motion: "Motion locks your vault when you shake the phone or place it face down.",
-  photos: "Your photos are read to import them, and removed from the gallery only when you ask.",
-  savePhotos: "Photos that you export are saved to your gallery.",
-};
+const usage = permissionTexts.en;
 
 const config: ExpoConfig = {
   name: "Photo Vault",
@@ -26,7 +19,7 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     userInterfaceStyle: "automatic",
-    infoPlist: { NSLocalNetworkUsageDescription: usage.localNetwork },
+    infoPlist: { NSLocalNetworkUsageDescription: usage.NSLocalNetworkUsageDescription },
   },
   android: {
     package: appId,
@@ -41,35 +34,46 @@ const config: ExpoConfig = {
     ],
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/icons/default.png" },
+  // Android words its own permission prompts.
+  locales: Object.fromEntries(
+    Object.entries(permissionTexts).map(([code, ios]) => [code, { ios }]),
+  ),
   plugins: [
     "./plugins/with-disguises",
     "./plugins/with-android-privacy",
+    ["expo-localization", { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
     ["expo-notifications", { enableRemoteNotifications: false }],
     // Blank, so that a disguised icon does not open on the real one.
     ["expo-splash-screen", { backgroundColor: "#FDFDFC", dark: { backgroundColor: "#0E0E0E" } }],
-    ["expo-audio", { microphonePermission: usage.microphone, enableBackgroundPlayback: false }],
+    [
+      "expo-audio",
+      { microphonePermission: usage.NSMicrophoneUsageDescription, enableBackgroundPlayback: false },
+    ],
     [
       "expo-camera",
       {
-        cameraPermission: usage.camera,
-        microphonePermission: usage.microphone,
+        cameraPermission: usage.NSCameraUsageDescription,
+        microphonePermission: usage.NSMicrophoneUsageDescription,
         barcodeScannerEnabled: false,
       },
     ],
-    ["expo-image-picker", { photosPermission: usage.photos }],
-    ["expo-local-authentication", { faceIDPermission: usage.faceId }],
+    ["expo-image-picker", { photosPermission: usage.NSPhotoLibraryUsageDescription }],
+    ["expo-local-authentication", { faceIDPermission: usage.NSFaceIDUsageDescription }],
     [
       "expo-media-library",
       {
-        photosPermission: usage.photos,
-        savePhotosPermission: usage.savePhotos,
+        photosPermission: usage.NSPhotoLibraryUsageDescription,
+        savePhotosPermission: usage.NSPhotoLibraryAddUsageDescription,
         // Without it Android blanks the location in what we read, and hashes match on damaged bytes.
         isAccessMediaLocationEnabled: true,
         granularPermissions: ["photo", "video"],
       },
     ],
-    ["expo-secure-store", { faceIDPermission: usage.faceId, configureAndroidBackup: false }],
-    ["expo-sensors", { motionPermission: usage.motion }],
+    [
+      "expo-secure-store",
+      { faceIDPermission: usage.NSFaceIDUsageDescription, configureAndroidBackup: false },
+    ],
+    ["expo-sensors", { motionPermission: usage.NSMotionUsageDescription }],
     [
       "expo-share-intent",
       {

@@ -11,6 +11,9 @@ const project = join(root, "node_modules/.cache/native-projects");
 const read = (path) => readFileSync(resolve(project, path), "utf8");
 const manifest = () => read("android/app/src/main/AndroidManifest.xml");
 const disguises = ["Calculator", "Notes", "Weather", "Clock", "Compass"];
+const languages = globSync("??{,.json}", { cwd: join(app, "src/kit/locales") }).map((name) =>
+  name.slice(0, 2),
+);
 const clean = () => rmSync(project, { recursive: true, force: true });
 
 beforeAll(() => {
@@ -113,6 +116,16 @@ describe("Android", () => {
     expect(main).toContain('"android.intent.action.SEND"');
   });
 
+  test("offers each language in the system's settings, and names the disguises in it", () => {
+    for (const language of languages) {
+      const values = language === "en" ? "values" : `values-${language}`;
+      expect(read("android/app/src/main/res/xml/locales_config.xml")).toContain(`"${language}"`);
+      expect(
+        read(`android/app/src/main/res/${values}/disguises.xml`).match(/>\p{L}+</gu),
+      ).toHaveLength(5);
+    }
+  });
+
   test("receives one shared file or many", () => {
     expect(manifest()).toContain('"android.intent.action.SEND"');
     expect(manifest()).toContain('"android.intent.action.SEND_MULTIPLE"');
@@ -134,6 +147,21 @@ describe("iOS", () => {
       "PhotoLibraryAdd",
     ]);
     for (const [, , text] of texts) expect(text).not.toMatch(/PRODUCT_NAME|Expo/);
+  });
+
+  test("explains each permission in each of the app's languages", () => {
+    const keys = info()
+      .match(/NS\w+UsageDescription/g)
+      .sort();
+    const texts = languages.flatMap((language) => {
+      const file = `${language}.lproj/InfoPlist.strings`;
+      const lines = [...read(`ios/PhotoVault/Supporting/${file}`).matchAll(/"(\w+)" = "(.+)";/g)];
+      expect(lines.map(([, key]) => key).sort()).toEqual(keys);
+      expect(read("ios/PhotoVault.xcodeproj/project.pbxproj")).toContain(file);
+      expect(info()).toContain(`<string>${language}</string>`);
+      return lines.map((line) => line[2]);
+    });
+    expect(new Set(texts).size).toBe(6 * keys.length);
   });
 
   test("shows no files to the Files app, runs nothing in the background and takes no push", () => {

@@ -3,7 +3,7 @@ import { expect, test, vi } from "vitest";
 import { formatBytes, formatDuration, formatWallTime } from "./format";
 
 vi.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "en-GB" }] }));
-vi.mock("./i18n", () => ({ i18n: { language: "en" } }));
+vi.mock("@react-native-async-storage/async-storage", () => ({ default: {} }));
 
 test.each([
   [0, "0 B"],

@@ -35,7 +35,7 @@ export const formatDate = (epochMs: number, style: DateStyle = "date"): string =
 export const formatWallTime = (asUtc: number, style: DateStyle = "date"): string =>
   formatWith({ ...dateStyles[style], timeZone: "UTC" }, asUtc);
 
-const byteUnits = ["B", "KB", "MB", "GB", "TB"];
+const byteUnits = ["byte", "kilobyte", "megabyte", "gigabyte", "terabyte"] as const;
 
 /** In powers of 1000, as plans and phones count. */
 export function formatBytes(bytes: number): string {
@@ -45,8 +45,8 @@ export function formatBytes(bytes: number): string {
     value /= 1000;
     unit += 1;
   }
-  const number = value.toLocaleString(locale(), { maximumSignificantDigits: 3 });
-  return `${number}\u00A0${byteUnits[unit]}`;
+  const size = value.toLocaleString(locale(), { maximumSignificantDigits: 3 });
+  return i18n.t(`sizes.${byteUnits[unit] ?? "byte"}`, { size });
 }
 
 const twoDigits = (value: number) => String(value).padStart(2, "0");

@@ -5,6 +5,8 @@ export * from "./Empty";
 export * from "./Field";
 export * from "./format";
 export * from "./i18n";
+export { languages } from "./locales";
+export type { Language } from "./locales";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./KitRoot";

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { Defences } from "../features/lock/Defences";
+import { restoreLanguage } from "../kit";
 import { startEngine } from "../session/engine";
 import { services } from "../session/services";
 import { Gate } from "./Gate";
@@ -12,7 +13,7 @@ export function Launch() {
 
   useEffect(() => {
     if (stage !== "starting") return;
-    startEngine()
+    Promise.all([startEngine(), restoreLanguage()])
       .then(services)
       .then(
         () => setStage("started"),

@@ -5,7 +5,7 @@ import { themeNames } from "@photo-vault/design";
 
 import {
   chooseOption,
-  languageNames,
+  languages,
   LinkRow,
   setLanguage,
   setTheme,
@@ -41,17 +41,17 @@ export function LanguageRow() {
   const selected = useLanguage();
 
   async function choose() {
-    const languages = Object.keys(languageNames) as Language[];
-    const options = languages.map((value) => ({ value, label: languageNames[value] }));
+    const codes = Object.keys(languages) as Language[];
+    const options = codes.map((value) => ({ value, label: languages[value].name }));
     const chosen = await chooseOption({ title: t("language"), options, selected });
-    if (chosen) setLanguage(chosen);
+    if (chosen) await setLanguage(chosen);
   }
 
   return (
     <LinkRow
       icon={Languages}
       label={t("language")}
-      value={languageNames[selected]}
+      value={languages[selected].name}
       testID="setting-language"
       onPress={() => void choose()}
     />
