@@ -3,7 +3,7 @@ import { NavigationContext } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { use } from "react";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { size, space } from "@photo-vault/design";
@@ -38,6 +38,9 @@ interface ScreenProps extends HeaderProps {
   testID?: string;
 }
 
+/** Below this width, a title between an arrow and buttons takes the smaller size. */
+const NARROW = 360;
+
 const useInTabs = () => use(BottomTabBarHeightContext) !== undefined;
 
 export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
@@ -46,18 +49,24 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
   const navigation = use(NavigationContext);
   const pushed = !useInTabs() && navigation?.canGoBack();
   const back = onBack ?? (pushed && (() => navigation?.goBack()));
+  const crowded = useWindowDimensions().width < NARROW && back;
   if (!title && !back && !actions) return null;
   return (
     <View style={[styles.header, !back && styles.headerAlone]}>
       {back && <IconButton icon={ChevronLeft} label={t("back")} testID="back" onPress={back} />}
       <View style={styles.titles}>
         {title ? (
-          <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={crowded ? "strong" : "title"}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
+          <Text variant="caption" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         ) : null}

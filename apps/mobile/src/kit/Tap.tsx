@@ -1,14 +1,25 @@
 import type { ComponentProps } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
 
 type TapProps = Omit<ComponentProps<typeof Pressable>, "style"> & { style?: StyleProp<ViewStyle> };
+
+/** In a browser Space presses only buttons, though a switch, a choice and a tab should take it too. */
+function pressOnSpace(event: KeyboardEvent) {
+  const { key, repeat, target, currentTarget } = event;
+  if (key !== " " || target !== currentTarget || !(target instanceof HTMLDivElement)) return;
+  event.preventDefault();
+  if (!repeat) target.click();
+}
+
+const keyboard: object | undefined = Platform.select({ web: { onKeyDown: pressOnSpace } });
 
 /** A Pressable that is a button unless told otherwise, and shows that it is pressed or disabled. */
 export function Tap({ style, ...rest }: TapProps) {
   return (
     <Pressable
       role="button"
+      {...keyboard}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />

@@ -9,6 +9,8 @@ import { useTheme } from "./theme";
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({ numbers: { fontVariant: ["tabular-nums"] } });
 
+const headingLevel = (variant: TextVariant) => (variant === "overline" ? 2 : 1);
+
 type TextProps = ComponentProps<typeof NativeText> & { variant?: TextVariant; tone?: Tone };
 
 export function Text({ variant = "body", tone = "text", style, ...rest }: TextProps) {
@@ -16,6 +18,7 @@ export function Text({ variant = "body", tone = "text", style, ...rest }: TextPr
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      aria-level={rest.role === "heading" ? headingLevel(variant) : undefined}
       {...rest}
       style={[variants[variant], styles.numbers, { color: colors[tone] }, style]}
     />

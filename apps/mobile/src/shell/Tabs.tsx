@@ -52,10 +52,9 @@ export function Tabs() {
       screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={(props) => <InsetTabBar {...props} />}
     >
-      {names.map((name) => {
-        const load = tabScreens[name];
-        return load && <Tab.Screen key={name} name={name} getComponent={load} />;
-      })}
+      {names.map((name) => (
+        <Tab.Screen key={name} name={name} getComponent={tabScreens[name]} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -48,7 +48,7 @@ interface StackScreen<Name extends StackRoute> {
   options?: NativeStackNavigationOptions;
 }
 
-export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
+export const stackScreens: { [Name in StackRoute]: StackScreen<Name> } = {
   Account: { load: () => AccountScreen },
   ChangePassword: { load: () => ChangePasswordScreen },
   DeleteAccount: { load: () => DeleteAccountScreen },
@@ -89,7 +89,7 @@ export const stackScreens: { [Name in StackRoute]?: StackScreen<Name> } = {
   SignInAgain: { load: () => SignInAgainScreen },
 };
 
-export const tabScreens: { [Name in keyof TabRoutes]?: () => ComponentType } = {
+export const tabScreens: Record<keyof TabRoutes, () => ComponentType> = {
   Vault: () => VaultScreen,
   Documents: () => DocumentsScreen,
   Chats: () => ChatsScreen,

@@ -1,25 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { deviceRoutes } from "@photo-vault/core";
-import { accountOf, startServer } from "@photo-vault/test-kit";
 
-import { enterPin, phone, renderApp, tap, testPin } from "../../testing/app";
-
-async function renderAccount(options = {}) {
-  const server = await startServer(options);
-  onTestFinished(server.close);
-  phone.network.handler = server.handle;
-  phone.network.goOnline();
-  const engine = await renderApp();
-  await act(async () => {
-    await engine.link.setAddress("vault.example.com");
-    await engine.signUp(accountOf("ada"));
-    await engine.setPin(testPin, { decoyPin: "1111" });
-  });
-  return engine;
-}
+import { enterPin, phone, renderAccount, tap } from "../../testing/app";
 
 test("the recovery key shows only after the PIN, and can be copied", async () => {
   await renderAccount();
@@ -32,7 +17,7 @@ test("the recovery key shows only after the PIN, and can be copied", async () =>
 });
 
 test("Plan says when it is offline, and when the server sells nothing", async () => {
-  await renderAccount({ publicUrl: "https://vault.example.com" });
+  await renderAccount("ada", { server: { publicUrl: "https://vault.example.com" } });
   await tap("tab-settings");
   phone.network.goOffline();
   await tap("setting-plan");
@@ -44,7 +29,7 @@ test("Plan says when it is offline, and when the server sells nothing", async ()
 });
 
 test("a question that waited for the server is not asked in the decoy", async () => {
-  const engine = await renderAccount();
+  const { engine } = await renderAccount("ada", { decoyPin: "1111" });
   const { slot } = engine.state.getState().session;
   const { promise: open, resolve: letThrough } = Promise.withResolvers();
   let answering;

@@ -1,25 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test } from "vitest";
 
-import { accountOf, Device, startServer } from "@photo-vault/test-kit";
+import { Device } from "@photo-vault/test-kit";
 
-import { phone, renderApp, tap, testPin } from "../../testing/app";
-
-// The double of the gesture library lacks its hooks.
-vi.mock("../../session/library/use-drag-select", () => ({
-  useDragSelect: () => ({ isHeld: () => false }),
-}));
+import { phone, renderAccount, tap } from "../../testing/app";
 
 test("a guest accepts an invitation, sees the album, and is told when it is out of reach", async () => {
-  const server = await startServer();
-  onTestFinished(server.close);
-  phone.network.handler = server.handle;
-  const engine = await renderApp();
-  await act(async () => {
-    await engine.link.setAddress("http://127.0.0.1:8080");
-    await engine.signUp(accountOf("bob"));
-    await engine.setPin(testPin);
-  });
+  const { engine, server } = await renderAccount("bob");
   const ada = await Device.signUp(server, "ada");
   const albumId = await ada.vault.albums.create("photos", "Paris");
   await ada.vault.sharing.invite({ albumId, username: "bob", role: "view" });

@@ -1,6 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@photo-vault/design";
 
 import { Chips, Empty, errorText, IconButton, Screen, useTranslation } from "../../kit";
 import {
@@ -65,7 +68,7 @@ export function ItemsScreen(props: ItemsScreenProps) {
     return <Empty inset title={t(`none.${filter}`)} body={t(`noneHelp.${filter}`)} />;
   }
 
-  const select = rows && rows.length > 0 && (
+  const select = !selecting && rows && rows.length > 0 && (
     <IconButton icon={CircleCheck} label={t("select")} testID="select" onPress={selection.begin} />
   );
 
@@ -77,16 +80,18 @@ export function ItemsScreen(props: ItemsScreenProps) {
       testID={testID}
       title={title}
       subtitle={subtitle}
-      actions={
-        <>
-          {select}
-          {actions}
-        </>
-      }
+      actions={actions}
       footer={selecting && <ItemActionBar rows={selection.chosen} onDone={selection.end} />}
       {...selection.header}
     >
-      {!(props.bare && filter === "all") && <FilterChips {...props} />}
+      {!(props.bare && filter === "all") && (
+        <View style={styles.tools}>
+          <View style={styles.filters}>
+            <FilterChips {...props} />
+          </View>
+          {select}
+        </View>
+      )}
       {props.notice}
       <ItemGrid
         // The list does not move its sticky headings for a header that comes later.
@@ -101,3 +106,8 @@ export function ItemsScreen(props: ItemsScreenProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: "row", alignItems: "center", paddingRight: space.sm },
+  filters: { flex: 1 },
+});

@@ -46,7 +46,7 @@ export const addMenu: MenuEntry<AddContext>[] = [
 ];
 
 /** The rows below the albums. */
-export const places: MenuEntry<PlaceContext>[] = [
+export const places: MenuEntry<PlaceContext & { hasItems: boolean }>[] = [
   {
     icon: Users,
     testID: "open-shared",
@@ -64,6 +64,7 @@ export const places: MenuEntry<PlaceContext>[] = [
     icon: Download,
     testID: "save-vault",
     label: () => t("save.everything"),
+    applies: ({ hasItems }) => hasItems,
     run: ({ vault }) => saveWholeVault(vault),
   },
 ];

@@ -62,7 +62,13 @@ function Panel({ title, onClose, sticky, children, testID }: SheetProps) {
               <Text variant="title" role="heading" style={styles.title}>
                 {title}
               </Text>
-              <IconButton icon={X} tone="secondary" label={t("close")} onPress={onClose} />
+              <IconButton
+                icon={X}
+                tone="secondary"
+                label={t("close")}
+                testID="sheet-close"
+                onPress={onClose}
+              />
             </View>
             <InSheet value>{children}</InSheet>
           </View>

@@ -64,9 +64,11 @@ export const ItemTile = memo(function ItemTile(props: ItemTileProps) {
   const hasCloud = useVault().cloud !== undefined;
   const stealth = useStealth();
   const durationMs = usePreview(row.type === "video" && !stealth ? row.id : null)?.item.durationMs;
+  const duration = durationMs ? formatDuration(durationMs) : undefined;
   const selecting = selected !== undefined;
   const label = [
     t(`type.${row.type}`),
+    duration,
     row.sortTime !== 0 && formatWallTime(row.sortTime, "dateTime"),
     row.favourite && t("favourite"),
     note ?? (hasCloud && t(`sync.${row.syncState}`)),
@@ -85,7 +87,7 @@ export const ItemTile = memo(function ItemTile(props: ItemTileProps) {
       <Mark
         right
         icons={[row.type === "live" && CircleDot, row.type === "video" && !durationMs && Play]}
-        text={durationMs ? formatDuration(durationMs) : undefined}
+        text={duration}
       />
       {selected && <View pointerEvents="none" style={[StyleSheet.absoluteFill, styles.outline]} />}
       {selecting && (
