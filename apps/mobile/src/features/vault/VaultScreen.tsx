@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { size, space } from "@photo-vault/design";
 import { builtInAlbums, syncTroubles } from "@photo-vault/vault";
+import type { AlbumOverview } from "@photo-vault/vault";
 
 import { Button, Empty, errorText, LinkRow, Rows, Screen, useTranslation } from "../../kit";
 import { useVault } from "../../session/engine";
@@ -24,8 +25,11 @@ import { StorageBar } from "./StorageBar";
 
 const albumId = builtInAlbums.imported;
 
-function Places() {
-  const context = { vault: useVault(), navigation: useNavigation() };
+function Places({ albums }: { albums: AlbumOverview[] }) {
+  const { data: folders = [] } = useAlbums("documents");
+  // Protected items do not count, or a row would tell that there are some.
+  const hasItems = [...albums, ...folders].some(({ total }) => total > 0);
+  const context = { vault: useVault(), navigation: useNavigation(), hasItems };
   return (
     <View style={styles.readable}>
       <Rows>
@@ -106,7 +110,7 @@ export function VaultScreen() {
   return (
     <Screen wide scroll={false} footer={footer} {...frame}>
       {top.length > 0 && <FilterChips {...chips} />}
-      <AlbumGrid albums={top} header={header} footer={albums ? <Places /> : <View />} />
+      <AlbumGrid albums={top} header={header} footer={albums ? <Places albums={albums} /> : <View />} />
     </Screen>
   );
 }
