@@ -126,6 +126,8 @@ async function making(tour: Tour) {
   await tour.tap("picker-done");
   await tour.see("Collage", "collage-cell");
   await tour.tap("studio-save");
+  await expect(tour.device.id("collage")).toBeHidden();
+  await tour.tap("back");
 }
 
 async function filing(tour: Tour) {

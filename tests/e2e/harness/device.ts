@@ -14,6 +14,7 @@ export interface DeviceOptions {
   locale?: string;
   timezoneId?: string;
   colorScheme?: "light" | "dark";
+  reducedMotion?: "reduce";
   viewport?: { width: number; height: number };
   /** More Chromium switches. */
   args?: string[];

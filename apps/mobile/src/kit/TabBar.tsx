@@ -29,6 +29,7 @@ function BarButton({ item, role }: { item: BarItem; role: "tab" | "button" }) {
     <Tap
       role={role}
       aria-selected={isTab ? item.selected : undefined}
+      chosen={isTab ? undefined : item.selected}
       disabled={item.disabled}
       testID={item.testID}
       onPress={run}

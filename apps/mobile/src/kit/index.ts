@@ -29,3 +29,4 @@ export * from "./use-action";
 export * from "./use-content-width";
 export * from "./use-focused";
 export * from "./use-keys";
+export { Slider } from "./Slider";

@@ -11,7 +11,7 @@ import { Tabs } from "./Tabs";
 const Stack = createNativeStackNavigator();
 
 // screens.ts has checked each screen against its own route.
-const screens = stackScreens as Record<
+const screens = stackScreens as unknown as Record<
   string,
   { load: () => ComponentType; options?: NativeStackNavigationOptions }
 >;

@@ -25,10 +25,7 @@ vi.mock("./Tabs", async (original) => {
 });
 
 // The system's picker stays open, as it does until the user answers.
-vi.mock("expo-image-picker", async (double) => ({
-  ...(await double()),
-  launchImageLibraryAsync: () => new Promise(() => {}),
-}));
+vi.mock("expo-image-picker", () => ({ launchImageLibraryAsync: () => new Promise(() => {}) }));
 
 const file = (name, bytes) => ({ name, open: async () => sourceOf(bytes) });
 

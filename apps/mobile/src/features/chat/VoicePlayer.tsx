@@ -1,4 +1,3 @@
-import Slider from "@react-native-community/slider";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
@@ -7,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { size, space } from "@photo-vault/design";
 
 import type { MediaUrl } from "../../device/types";
-import { formatDuration, IconButton, Spinner, Text, useTheme, useTranslation } from "../../kit";
+import { formatDuration, IconButton, Slider, Spinner, Text, useTranslation } from "../../kit";
 import { usePlayback } from "./use-playback";
 
 interface VoicePlayerProps {
@@ -19,7 +18,6 @@ interface VoicePlayerProps {
 
 export function VoicePlayer({ id, durationMs, load, onScrub }: VoicePlayerProps) {
   const { t } = useTranslation("chat");
-  const { colors } = useTheme();
   const { playing, loading, seconds, toggle, seek } = usePlayback(id, load);
   // While it is held, the slider follows the finger and not the player.
   const [held, setHeld] = useState<{ from: number; at: number }>();
@@ -41,25 +39,20 @@ export function VoicePlayer({ id, durationMs, load, onScrub }: VoicePlayerProps)
         />
       )}
       <Slider
-        tapToSeek
         testID="voice-seek"
-        aria-label={t("voice.position")}
+        label={t("voice.position")}
         value={held?.from ?? seconds}
-        maximumValue={durationMs / 1000 || 1}
-        onSlidingStart={() => {
+        max={durationMs / 1000 || 1}
+        onStart={() => {
           setHeld({ from: seconds, at: seconds });
           onScrub?.(true);
         }}
-        onValueChange={(at) => setHeld((now) => now && { ...now, at })}
-        onSlidingComplete={(at) => {
+        onChange={(at) => setHeld((now) => now && { ...now, at })}
+        onEnd={(at) => {
           seek(at);
           setHeld(undefined);
           onScrub?.(false);
         }}
-        minimumTrackTintColor={colors.text}
-        maximumTrackTintColor={`${colors.text}55`}
-        thumbTintColor={colors.text}
-        style={styles.slider}
       />
       <Text variant="caption" testID="voice-time">
         {formatDuration(shown > 0 ? shown * 1000 : durationMs)}
@@ -71,5 +64,4 @@ export function VoicePlayer({ id, durationMs, load, onScrub }: VoicePlayerProps)
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.sm, marginLeft: -space.sm },
   button: { width: size.touch, height: size.touch, justifyContent: "center" },
-  slider: { flex: 1, minWidth: 0, height: size.touch },
 });

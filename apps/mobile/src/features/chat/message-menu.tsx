@@ -103,7 +103,7 @@ function Reactions(props: { mine: string | null; onChoose: (emoji: string | null
         <Tap
           key={emoji}
           aria-label={emoji}
-          aria-selected={emoji === props.mine}
+          chosen={emoji === props.mine}
           onPress={() => props.onChoose(emoji === props.mine ? null : emoji)}
           style={[styles.reaction, emoji === props.mine && { backgroundColor: colors.tile }]}
         >

@@ -57,7 +57,7 @@ function Cells(props: { collage: Collage; box: Size; onOrder: (itemIds: string[]
             key={id}
             testID="collage-cell"
             aria-label={t("collage.photo", { number: index + 1 })}
-            aria-selected={id === held}
+            chosen={id === held}
             onPress={() => tap(id)}
             style={[styles.cell, placed(cell, box)]}
           >

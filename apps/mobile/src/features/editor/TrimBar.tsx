@@ -44,7 +44,7 @@ export function TrimBar({ duration, spans, selected, time, onSelect, onEdge }: T
           key={index}
           testID="trim-part"
           aria-label={t("trim.part", { start: timeText(start), end: timeText(end) })}
-          aria-selected={index === selected}
+          chosen={index === selected}
           onPress={() => onSelect(index)}
           style={[
             styles.span,

@@ -6,6 +6,8 @@ import { RecoveryKeyOffer } from "../../session/RecoveryKeyOffer";
 import { Card } from "./Card";
 import { useRemovalTerms } from "./use-removal-terms";
 
+const grow = { flexGrow: 1 };
+
 export function RemovalQuestion(props: {
   group: KeptGroup;
   onRemove: () => unknown;
@@ -22,9 +24,15 @@ export function RemovalQuestion(props: {
             kind="primary"
             testID="remove-originals"
             label={t("question.remove")}
+            style={grow}
             onPress={props.onRemove}
           />
-          <Button testID="keep-originals" label={t("question.keep")} onPress={props.onKeep} />
+          <Button
+            testID="keep-originals"
+            label={t("question.keep")}
+            style={grow}
+            onPress={props.onKeep}
+          />
         </>
       }
     >

@@ -110,7 +110,11 @@ export function VaultScreen() {
   return (
     <Screen wide scroll={false} footer={footer} {...frame}>
       {top.length > 0 && <FilterChips {...chips} />}
-      <AlbumGrid albums={top} header={header} footer={albums ? <Places albums={albums} /> : <View />} />
+      <AlbumGrid
+        albums={top}
+        header={header}
+        footer={albums ? <Places albums={albums} /> : <View />}
+      />
     </Screen>
   );
 }

@@ -43,6 +43,7 @@ export function Overlays({ children, mute }: { children: ReactNode; mute?: boole
     <View style={{ flex: 1 }}>
       <PortalProvider>
         <View
+          role="main"
           collapsable={false}
           importantForAccessibility={covered ? "no-hide-descendants" : "auto"}
           style={{ flex: 1 }}

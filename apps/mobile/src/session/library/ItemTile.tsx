@@ -33,12 +33,6 @@ interface ItemTileProps {
   onPress: (row: ItemRow) => void;
 }
 
-/** The role stays "button": with another, a browser makes a new element and drops a held touch. */
-const selectionState = (selected?: boolean) => ({
-  accessibilityState: { selected },
-  "aria-pressed": selected,
-});
-
 function Mark({ icons, text, right }: { icons: (Glyph | false)[]; text?: string; right?: true }) {
   const styles = useStyles();
   const shown = icons.filter((icon) => icon !== false);
@@ -77,7 +71,8 @@ export const ItemTile = memo(function ItemTile(props: ItemTileProps) {
   return (
     <Tap
       testID="item-tile"
-      {...selectionState(selected)}
+      // The role stays "button": with another, a browser makes a new element and drops a held touch.
+      chosen={selected}
       aria-label={label.filter(Boolean).join(", ")}
       onPress={() => onPress(row)}
       style={{ width: edge, height: edge }}

@@ -1,13 +1,12 @@
-import Slider from "@react-native-community/slider";
 import type { VideoPlayer } from "expo-video";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { onPhoto, radius, size, space } from "@photo-vault/design";
+import { onPhoto, radius, space } from "@photo-vault/design";
 
-import { formatDuration, IconButton, Text, useKeys, useTheme, useTranslation } from "../../kit";
+import { formatDuration, IconButton, Slider, Text, useKeys, useTranslation } from "../../kit";
 
 const POLL_MS = 200;
 const SKIP_SECONDS = 5;
@@ -25,7 +24,6 @@ function seek(player: VideoPlayer, seconds: number) {
 /** Play, pause and seek. */
 export function Transport({ player }: { player: VideoPlayer }) {
   const { t } = useTranslation("viewer");
-  const { colors } = useTheme();
   const [{ playing, time, length }, setState] = useState(() => stateOf(player));
   const [heldAt, setHeldAt] = useState<number | null>(null);
 
@@ -59,22 +57,17 @@ export function Transport({ player }: { player: VideoPlayer }) {
       </Text>
       <Slider
         testID="video-seek"
-        aria-label={t("position")}
+        label={t("position")}
         // While it is held, the slider follows the finger and not the player.
         value={heldAt ?? time}
-        maximumValue={length || 1}
-        onSlidingStart={() => setHeldAt(time)}
-        onValueChange={(seconds) => heldAt !== null && seek(player, seconds)}
-        onSlidingComplete={(seconds) => {
+        max={length || 1}
+        onStart={() => setHeldAt(time)}
+        onChange={(seconds) => heldAt !== null && seek(player, seconds)}
+        onEnd={(seconds) => {
           seek(player, seconds);
           setState({ playing, length, time: seconds });
           setHeldAt(null);
         }}
-        tapToSeek
-        minimumTrackTintColor={colors.text}
-        maximumTrackTintColor={colors.tertiary}
-        thumbTintColor={colors.text}
-        style={styles.slider}
       />
       <Text variant="caption">{formatDuration(1000 * length)}</Text>
     </View>
@@ -90,5 +83,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: onPhoto.backing,
   },
-  slider: { flex: 1, height: size.touch },
 });

@@ -1,9 +1,8 @@
-import Slider from "@react-native-community/slider";
 import { StyleSheet, View } from "react-native";
 
-import { size, space } from "@photo-vault/design";
+import { space } from "@photo-vault/design";
 
-import { Text, useTheme } from "../../kit";
+import { Slider, Text } from "../../kit";
 
 interface DialProps {
   label: string;
@@ -18,7 +17,6 @@ interface DialProps {
 const STEP = 0.01;
 
 export function Dial({ label, value, min, max, reading, onChange }: DialProps) {
-  const { colors } = useTheme();
   return (
     <View style={styles.row}>
       {reading === undefined && (
@@ -27,18 +25,13 @@ export function Dial({ label, value, min, max, reading, onChange }: DialProps) {
         </Text>
       )}
       <Slider
-        tapToSeek
         testID="dial"
-        aria-label={label}
+        label={label}
         value={value}
         step={STEP}
-        minimumValue={min}
-        maximumValue={max}
-        onValueChange={(next) => onChange(Math.round(next / STEP) * STEP)}
-        minimumTrackTintColor={colors.text}
-        maximumTrackTintColor={colors.tertiary}
-        thumbTintColor={colors.text}
-        style={styles.slider}
+        min={min}
+        max={max}
+        onChange={(next) => onChange(Math.round(next / STEP) * STEP)}
       />
       {reading !== undefined && (
         <Text variant="caption" style={styles.reading}>
@@ -51,6 +44,5 @@ export function Dial({ label, value, min, max, reading, onChange }: DialProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  slider: { flex: 1, height: size.touch },
   reading: { minWidth: space.xxl, textAlign: "right" },
 });
