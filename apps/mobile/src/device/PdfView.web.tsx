@@ -65,6 +65,8 @@ export function PdfView({ uri, background, onPage, onError }: PdfViewProps) {
   return (
     <div
       data-testid="pdf-view"
+      // So that the arrow keys can scroll it.
+      tabIndex={0}
       style={{ flex: "1 1 0", overflowY: "auto", padding: space.sm, background }}
       onScroll={({ currentTarget: { scrollTop, scrollHeight, clientHeight } }) => {
         const part = scrollTop / (scrollHeight - clientHeight);

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
 import { deviceRoutes } from "@photo-vault/core";
 
