@@ -38,6 +38,8 @@ test("an offloaded original is fetched, and offline it fails alone with that cau
   const [remote] = await first.importPhotos(1);
   await first.cloud.sync();
   const second = await Device.signIn(server);
+  await second.cloud.setOffload(true);
+  await second.cloud.placeFiles();
   second.phone.network.goOffline();
   const [local] = await second.importPhotos(1);
   const out = folder();
