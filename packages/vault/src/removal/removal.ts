@@ -50,16 +50,32 @@ export class Removal {
   }
 
   /** Resolves when each of the originals is removed or has its reason, or the vault has locked. */
-  async remove(originalIds: readonly string[]): Promise<void> {
-    await this.ledger.want(originalIds);
-    await this.resume();
+  remove(originalIds: readonly string[]): Promise<void> {
+    if (this.state.getState().phase === "idle") this.#begin(originalIds.length);
+    // Written down at once, not in its turn, so that a lock during an earlier run does not lose it.
+    const wanting = this.ledger.want(originalIds);
+    wanting.catch(() => {});
+    return this.#inTurn(() => wanting.then(() => this.#run()));
   }
 
   /** Goes on with what was asked before a lock or a kill, with fresh proofs. */
   resume(): Promise<void> {
+    return this.#inTurn(() => this.#run());
+  }
+
+  #begin(total: number): void {
+    this.state.setState({
+      phase: this.#cloud ? "backingUp" : "verifying",
+      total,
+      done: 0,
+      error: null,
+    });
+  }
+
+  #inTurn(run: () => Promise<void>): Promise<void> {
     return this.#oneRun(async () => {
       try {
-        await this.#run();
+        await run();
       } catch (error) {
         if (!this.#library.signal.aborted) this.state.setState({ error: codeOf(error) });
       } finally {
@@ -71,12 +87,7 @@ export class Removal {
   async #run(): Promise<void> {
     const ids = await this.ledger.wantedIds();
     if (ids.length === 0) return;
-    this.state.setState({
-      phase: this.#cloud ? "backingUp" : "verifying",
-      total: ids.length,
-      done: 0,
-      error: null,
-    });
+    this.#begin(ids.length);
     await this.#cloud?.sync();
     for (const batch of batchesOf(ids, BATCH)) {
       const originals = await this.ledger.wanted(batch);

@@ -10,11 +10,11 @@ import type { ImportRow } from "@photo-vault/vault";
 import { Button, confirm, Screen, showError, useTranslation } from "../../kit";
 import type { ScreenProps } from "../../navigation/routes";
 import { useVault } from "../../session/engine";
-import { useLibrary } from "../../session/library";
 import { ImportRowView } from "./ImportRowView";
 import { ImportTotals } from "./ImportTotals";
 import { RemovalQuestion } from "./RemovalQuestion";
 import { RemovalSummary } from "./RemovalSummary";
+import { useKept } from "./use-kept";
 
 const noRows: readonly ImportRow[] = [];
 const renderRow = ({ item }: { item: ImportRow }) => <ImportRowView row={item} />;
@@ -35,10 +35,10 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
     () => (finished ? rows.flatMap((row) => row.itemId ?? []) : []),
     [finished, rows],
   );
-  const kept = useLibrary(itemIds.join(), () => removal.ledger.kept(itemIds));
-  const groups = finished ? kept.data : undefined;
-  const question =
-    answeredRow === lastRow ? undefined : groups?.find(({ reason }) => reason === "notAsked");
+  const kept = useKept(itemIds);
+  const groups = finished ? kept : undefined;
+  const answered = answeredRow === lastRow;
+  const question = answered ? undefined : groups?.find(({ reason }) => reason === "notAsked");
   const copies = rows.filter((row) => row.source === "copy" && row.itemId).length;
 
   // Leaving clears the successes. Failures stay on the Vault screen until Done.
@@ -72,7 +72,7 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
       title={t("title")}
       actions={
         finished ? (
-          groups && (
+          (groups || answered) && (
             <Button kind="plain" testID="import-done" label={t("common:done")} onPress={done} />
           )
         ) : (
@@ -100,7 +100,7 @@ export function ImportProgressScreen({ navigation }: ScreenProps<"ImportProgress
                 onKeep={() => setAnsweredRow(lastRow)}
               />
             )}
-            {groups && (!question || removing) && (
+            {finished && (!question || removing) && (
               <RemovalSummary itemIds={itemIds} groups={groups} copies={copies} />
             )}
           </View>

@@ -11,7 +11,7 @@ import { Card } from "./Card";
 import { KeptCard } from "./KeptCard";
 
 interface RemovalSummaryProps {
-  groups: readonly KeptGroup[];
+  groups: readonly KeptGroup[] | undefined;
   /** Limits what is counted as removed to one import's items. */
   itemIds?: readonly string[];
   /** How many items came in as copies, with no original that we can reach. */
@@ -34,6 +34,7 @@ export function RemovalSummary({ groups, itemIds, copies = 0 }: RemovalSummaryPr
       </Card>
     );
   }
+  if (!groups) return null;
   const scope = itemIds && new Set(itemIds);
   const removed = all.filter(({ itemId }) => scope?.has(itemId) ?? true);
   if (!error && removed.length + groups.length + copies === 0) return null;
