@@ -35,6 +35,7 @@ export function Field({ label, hint, error, secureTextEntry, style, ...input }: 
       <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
         <Input
           aria-label={label}
+          maxFontSizeMultiplier={2}
           placeholderTextColor={colors.tertiary}
           keyboardAppearance={dark ? "dark" : "light"}
           secureTextEntry={secureTextEntry && !revealed}

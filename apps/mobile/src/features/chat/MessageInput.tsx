@@ -43,6 +43,7 @@ export function MessageInput({ draft, onChange, onSend }: MessageInputProps) {
       placeholderTextColor={colors.tertiary}
       keyboardAppearance={dark ? "dark" : "light"}
       autoComplete="off"
+      maxFontSizeMultiplier={2}
       value={draft.text}
       onChangeText={onChange}
       onKeyPress={isWeb ? sendOnEnter : undefined}

@@ -1,7 +1,9 @@
 import Languages from "lucide-react-native/icons/languages";
 import Palette from "lucide-react-native/icons/palette";
+import { StyleSheet, View } from "react-native";
 
-import { themeNames } from "@photo-vault/design";
+import { radius, size, themeNames, themes } from "@photo-vault/design";
+import type { ThemeName } from "@photo-vault/design";
 
 import {
   chooseOption,
@@ -15,12 +17,22 @@ import {
 } from "../../kit";
 import type { Language } from "../../kit";
 
+/** The theme's page, with its main button on it. */
+function Swatch({ name }: { name: ThemeName }) {
+  const { page, fill, tertiary } = themes[name].colors;
+  return (
+    <View style={[styles.swatch, { backgroundColor: page, borderColor: tertiary }]}>
+      <View style={[styles.dot, { backgroundColor: fill }]} />
+    </View>
+  );
+}
+
 export function ThemeRow() {
   const { t } = useTranslation("settings");
   const selected = useThemeName();
 
   async function choose() {
-    const options = themeNames.map((value) => ({ value, label: t(`themes.${value}`) }));
+    const options = themeNames.map((value) => ({ value, label: t(`themes.${value}`), leading: <Swatch name={value} /> }));
     const chosen = await chooseOption({ title: t("theme"), options, selected });
     if (chosen) setTheme(chosen);
   }
@@ -57,3 +69,8 @@ export function LanguageRow() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  swatch: { width: 32, height: 32, alignItems: "center", justifyContent: "center", borderRadius: radius.control, borderWidth: size.border },
+  dot: { width: 14, height: 14, borderRadius: radius.round },
+});
