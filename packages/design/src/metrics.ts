@@ -12,6 +12,9 @@ export const size = {
   readable: 640,
 } as const;
 
+/** How far text follows the system's size. Bars and the dark pages cannot scroll, so they stop early. */
+export const textScale = { most: 2, inBars: 1.3 } as const;
+
 export const motion = { changeMs: 140, enterMs: 280, holdMs: 220, statusMs: 6000 } as const;
 
 export const fonts = { regular: "InstrumentSans-Regular", strong: "InstrumentSans-SemiBold" };

@@ -9,6 +9,10 @@ import { Icon } from "./Icon";
 import type { Glyph } from "./Icon";
 import { Text } from "./Text";
 import { makeStyles } from "./theme";
+import { useRoom } from "./use-room";
+
+/** With less room for the words, the button goes below them. */
+const LEAST_WIDTH = 190;
 
 interface BannerProps {
   text: string;
@@ -23,9 +27,10 @@ interface BannerProps {
 /** A fact that holds until someone acts on it. What passes by itself goes on the status line. */
 export function Banner({ text, title, icon, tone = "secondary", action, ...props }: BannerProps) {
   const styles = useStyles();
+  const flexBasis = LEAST_WIDTH * useRoom().scale;
   return (
     <View testID={props.testID} role={tone === "danger" ? "alert" : undefined} style={styles.card}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis }]}>
         {icon && <Icon icon={icon} tone={tone} />}
         <View style={styles.words}>
           {title ? <Text variant="strong">{title}</Text> : null}
@@ -53,7 +58,7 @@ const useStyles = makeStyles((colors) => ({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 190,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,

@@ -4,7 +4,7 @@ import { use, useState } from "react";
 import type { ComponentProps } from "react";
 import { TextInput, View } from "react-native";
 
-import { fonts, radius, size, space } from "@photo-vault/design";
+import { fonts, radius, size, space, textScale } from "@photo-vault/design";
 
 import { useTranslation } from "./i18n";
 import { IconButton } from "./IconButton";
@@ -35,7 +35,7 @@ export function Field({ label, hint, error, secureTextEntry, style, ...input }: 
       <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
         <Input
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textScale.most}
           placeholderTextColor={colors.tertiary}
           keyboardAppearance={dark ? "dark" : "light"}
           secureTextEntry={secureTextEntry && !revealed}

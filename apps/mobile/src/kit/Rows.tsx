@@ -11,6 +11,7 @@ import { Tap } from "./Tap";
 import { Text } from "./Text";
 import { makeStyles } from "./theme";
 import { useAction } from "./use-action";
+import { useRoom } from "./use-room";
 
 /** A bordered card of rows, with an overline above and a note below. */
 export function Rows(props: { title?: string; note?: string; children: ReactNode }) {
@@ -49,6 +50,17 @@ interface RowProps {
 
 function RowContent({ label, detail, icon, leading, value, trailing, danger }: RowProps) {
   const styles = useStyles();
+  const { largeText } = useRoom();
+  const end = (
+    <>
+      {value ? (
+        <Text tone="secondary" style={!largeText && styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
   return (
     <>
       {icon ? <Icon icon={icon} tone={danger ? "danger" : "secondary"} /> : leading}
@@ -59,13 +71,9 @@ function RowContent({ label, detail, icon, leading, value, trailing, danger }: R
             {detail}
           </Text>
         ) : null}
+        {largeText && end}
       </View>
-      {value ? (
-        <Text tone="secondary" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      {!largeText && end}
     </>
   );
 }

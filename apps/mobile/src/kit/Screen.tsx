@@ -3,16 +3,17 @@ import { NavigationContext } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { use } from "react";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { size, space } from "@photo-vault/design";
+import { size, space, textScale } from "@photo-vault/design";
 
 import { useTranslation } from "./i18n";
 import { IconButton } from "./IconButton";
 import { StatusLine } from "./StatusLine";
-import { Text } from "./Text";
+import { Text, TextScaleLimit } from "./Text";
 import { makeStyles } from "./theme";
+import { useRoom } from "./use-room";
 
 interface HeaderProps {
   title?: string;
@@ -38,9 +39,6 @@ interface ScreenProps extends HeaderProps {
   testID?: string;
 }
 
-/** Below this width, a title between an arrow and buttons takes the smaller size. */
-const NARROW = 360;
-
 const useInTabs = () => use(BottomTabBarHeightContext) !== undefined;
 
 export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
@@ -49,30 +47,28 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
   const navigation = use(NavigationContext);
   const pushed = !useInTabs() && navigation?.canGoBack();
   const back = onBack ?? (pushed && (() => navigation?.goBack()));
-  const crowded = useWindowDimensions().width < NARROW && back;
+  // Between an arrow and buttons, a small phone has no room for the large title.
+  const crowded = useRoom().cramped && back;
   if (!title && !back && !actions) return null;
   return (
-    <View style={[styles.header, !back && styles.headerAlone]}>
-      {back && <IconButton icon={ChevronLeft} label={t("back")} testID="back" onPress={back} />}
-      <View style={styles.titles}>
-        {title ? (
-          <Text
-            variant={crowded ? "strong" : "title"}
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? (
-          <Text variant="caption" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Text>
-        ) : null}
+    <TextScaleLimit value={textScale.inBars}>
+      <View style={[styles.header, !back && styles.headerAlone]}>
+        {back && <IconButton icon={ChevronLeft} label={t("back")} testID="back" onPress={back} />}
+        <View style={styles.titles}>
+          {title ? (
+            <Text variant={crowded ? "strong" : "title"} role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="caption" tone="secondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </TextScaleLimit>
   );
 }
 
@@ -134,5 +130,5 @@ const useStyles = makeStyles((colors) => ({
     paddingRight: space.sm,
   },
   headerAlone: { paddingLeft: space.page },
-  titles: { flex: 1, paddingRight: space.sm },
+  titles: { flex: 1, paddingRight: space.sm, paddingVertical: space.xs },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radius, size, space } from "@photo-vault/design";
+import { radius, size, space, textScale } from "@photo-vault/design";
 
 import type { Action } from "./Button";
 import { Icon, Spinner } from "./Icon";
@@ -11,6 +11,7 @@ import { Tap } from "./Tap";
 import { Text } from "./Text";
 import { makeStyles } from "./theme";
 import { useAction } from "./use-action";
+import { useRoom } from "./use-room";
 
 export interface BarItem extends Action {
   icon: Glyph;
@@ -23,6 +24,7 @@ export interface BarItem extends Action {
 function BarButton({ item, role }: { item: BarItem; role: "tab" | "button" }) {
   const styles = useStyles();
   const [run, busy] = useAction(item.onPress);
+  const { cramped } = useRoom();
   const isTab = role === "tab";
   const tone = isTab && !item.selected ? "secondary" : "text";
   return (
@@ -33,11 +35,11 @@ function BarButton({ item, role }: { item: BarItem; role: "tab" | "button" }) {
       disabled={item.disabled}
       testID={item.testID}
       onPress={run}
-      style={styles.button}
+      style={[styles.button, (cramped || !isTab) && styles.byLabel]}
     >
       {isTab && item.selected && <View style={styles.marker} />}
       {busy ? <Spinner /> : <Icon icon={item.icon} tone={tone} filled={!isTab && item.selected} />}
-      <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={textScale.inBars}>
         {item.label}
       </Text>
       {item.badge ? (
@@ -126,7 +128,17 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: size.border,
     borderRadius: radius.card,
   },
-  button: { flex: 1, minHeight: size.tab, alignItems: "center", justifyContent: "center", gap: 2 },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: size.tab,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+  },
+  // A long word takes the room that a short one leaves.
+  byLabel: { flexBasis: "auto", minWidth: size.touch },
   marker: {
     position: "absolute",
     top: -size.border,

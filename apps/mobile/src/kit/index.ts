@@ -29,4 +29,5 @@ export * from "./use-action";
 export * from "./use-content-width";
 export * from "./use-focused";
 export * from "./use-keys";
-export { Slider } from "./Slider";
+export * from "./Slider";
+export * from "./use-room";

@@ -4,7 +4,7 @@ import { Platform, TextInput } from "react-native";
 import type { TextInputKeyPressEvent, TextStyle } from "react-native";
 
 import type { Draft } from "@photo-vault/chat";
-import { fonts, radius, size, space } from "@photo-vault/design";
+import { fonts, radius, size, space, textScale } from "@photo-vault/design";
 
 import { makeStyles, useTheme, useTranslation } from "../../kit";
 
@@ -43,7 +43,7 @@ export function MessageInput({ draft, onChange, onSend }: MessageInputProps) {
       placeholderTextColor={colors.tertiary}
       keyboardAppearance={dark ? "dark" : "light"}
       autoComplete="off"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={textScale.most}
       value={draft.text}
       onChangeText={onChange}
       onKeyPress={isWeb ? sendOnEnter : undefined}

@@ -1,11 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
+import CheckCheck from "lucide-react-native/icons/check-check";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { galleryPicker } from "../../device/gallery-picker";
 import type { GalleryEntry } from "../../device/types";
-import { Button, Empty, IconButton, Screen, Spinner, useTranslation } from "../../kit";
+import { Button, Empty, IconButton, Screen, Spinner, useRoom, useTranslation } from "../../kit";
 import { withSystemDialog } from "../../session/engine";
 import { GalleryTile } from "./GalleryTile";
 import { useGalleryEntries } from "./use-gallery";
@@ -46,6 +47,13 @@ function FolderGrid({
       return { all, toggled: next };
     });
 
+  const { cramped } = useRoom();
+  const selectAll = {
+    testID: "gallery-select-all",
+    label: t(selection.all ? "gallery.selectNone" : "gallery.selectAll"),
+    onPress: () => setSelection({ ...nothing, all: !selection.all }),
+  };
+
   return (
     <Screen
       wide
@@ -55,12 +63,11 @@ function FolderGrid({
       subtitle={selected.length > 0 ? t("gallery.selected", { count: selected.length }) : undefined}
       actions={
         <>
-          <Button
-            kind="plain"
-            testID="gallery-select-all"
-            label={t(selection.all ? "gallery.selectNone" : "gallery.selectAll")}
-            onPress={() => setSelection({ ...nothing, all: !selection.all })}
-          />
+          {cramped ? (
+            <IconButton icon={CheckCheck} {...selectAll} />
+          ) : (
+            <Button kind="plain" {...selectAll} />
+          )}
           {galleryPicker.changeFolder && (
             <IconButton
               icon={FolderOpen}

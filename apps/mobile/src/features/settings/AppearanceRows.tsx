@@ -32,7 +32,11 @@ export function ThemeRow() {
   const selected = useThemeName();
 
   async function choose() {
-    const options = themeNames.map((value) => ({ value, label: t(`themes.${value}`), leading: <Swatch name={value} /> }));
+    const options = themeNames.map((value) => ({
+      value,
+      label: t(`themes.${value}`),
+      leading: <Swatch name={value} />,
+    }));
     const chosen = await chooseOption({ title: t("theme"), options, selected });
     if (chosen) setTheme(chosen);
   }
@@ -71,6 +75,13 @@ export function LanguageRow() {
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 32, height: 32, alignItems: "center", justifyContent: "center", borderRadius: radius.control, borderWidth: size.border },
+  swatch: {
+    width: 32,
+    height: 32,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+    borderWidth: size.border,
+  },
   dot: { width: 14, height: 14, borderRadius: radius.round },
 });

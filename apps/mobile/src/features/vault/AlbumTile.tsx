@@ -39,7 +39,7 @@ export function AlbumTile({ album, width }: { album: AlbumOverview; width: numbe
         {coverId && <Thumbnail id={coverId} />}
         {album.total === 0 && <Icon icon={Folder} size={24} tone="tertiary" />}
       </View>
-      <Text variant="strong" numberOfLines={1}>
+      <Text variant="strong" numberOfLines={2}>
         {name}
       </Text>
       <View style={styles.facts}>

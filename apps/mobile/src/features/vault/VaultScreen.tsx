@@ -3,7 +3,7 @@ import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { size, space } from "@photo-vault/design";
+import { space } from "@photo-vault/design";
 import { builtInAlbums, syncTroubles } from "@photo-vault/vault";
 import type { AlbumOverview } from "@photo-vault/vault";
 
@@ -31,19 +31,17 @@ function Places({ albums }: { albums: AlbumOverview[] }) {
   const hasItems = [...albums, ...folders].some(({ total }) => total > 0);
   const context = { vault: useVault(), navigation: useNavigation(), hasItems };
   return (
-    <View style={styles.readable}>
-      <Rows>
-        {applicable(places, context).map(({ icon, label, run, testID }) => (
-          <LinkRow
-            key={label(context)}
-            icon={icon}
-            label={label(context)}
-            testID={testID}
-            onPress={() => run(context)}
-          />
-        ))}
-      </Rows>
-    </View>
+    <Rows>
+      {applicable(places, context).map(({ icon, label, run, testID }) => (
+        <LinkRow
+          key={label(context)}
+          icon={icon}
+          label={label(context)}
+          testID={testID}
+          onPress={() => run(context)}
+        />
+      ))}
+    </Rows>
   );
 }
 
@@ -87,7 +85,7 @@ export function VaultScreen() {
     onPress: () => navigation.navigate("Import", { albumId }),
   };
   const header = (
-    <View style={styles.readable}>
+    <View>
       {error ? <Empty title={errorText(error)} /> : null}
       <ImportBanner />
       <UnfinishedBanners style={styles.banner} />
@@ -120,7 +118,6 @@ export function VaultScreen() {
 }
 
 const styles = StyleSheet.create({
-  readable: { maxWidth: size.readable },
   banner: { paddingBottom: space.md },
   footer: { flexDirection: "row", alignItems: "center", gap: space.md },
 });

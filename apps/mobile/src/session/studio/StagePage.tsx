@@ -2,9 +2,18 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { space, stage } from "@photo-vault/design";
+import { space, stage, textScale } from "@photo-vault/design";
 
-import { Empty, errorText, Screen, Spinner, ThemeScope, useAction, useKeys } from "../../kit";
+import {
+  Empty,
+  errorText,
+  Screen,
+  Spinner,
+  TextScaleLimit,
+  ThemeScope,
+  useAction,
+  useKeys,
+} from "../../kit";
 
 interface StagePageProps {
   title: string;
@@ -23,7 +32,9 @@ export function StagePage(props: StagePageProps) {
   return (
     <ThemeScope value={stage}>
       <StatusBar style="light" />
-      <Screen wide scroll={false} {...props} onBack={back} />
+      <TextScaleLimit value={textScale.inBars}>
+        <Screen wide scroll={false} {...props} onBack={back} />
+      </TextScaleLimit>
     </ThemeScope>
   );
 }
