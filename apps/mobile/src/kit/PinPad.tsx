@@ -2,7 +2,7 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import Delete from "lucide-react-native/icons/delete";
 import { useEffect, useRef, useState } from "react";
 import type { ComponentRef } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
 
 import { radius, size, space } from "@photo-vault/design";
 import { isPin, pinLength } from "@photo-vault/vault";
@@ -42,6 +42,10 @@ export function PinPad({ onSubmit, notice, disabled }: PinPadProps) {
     if (result instanceof Promise) return result.catch((cause) => setError(errorText(cause)));
   });
   const off = disabled || busy;
+  // Only a browser reads an alert out by itself.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   function type(digit: string) {
     setError(undefined);

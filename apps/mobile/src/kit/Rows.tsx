@@ -1,5 +1,6 @@
-import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -133,7 +134,7 @@ export function ChoiceRow(props: RowProps & { selected: boolean; onPress: () => 
       style={useStyles().row}
     >
       <RowContent {...props} />
-      {selected && <Icon icon={Check} tone="fill" />}
+      <Icon icon={selected ? CircleCheck : Circle} tone={selected ? "fill" : "tertiary"} />
     </Tap>
   );
 }

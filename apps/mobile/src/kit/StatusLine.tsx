@@ -11,18 +11,20 @@ import { clearStatus, useStatus } from "./status";
 import { Text } from "./Text";
 import { makeStyles } from "./theme";
 import { useFocused } from "./use-focused";
+import { useRoom } from "./use-room";
 
 /** Sits at the bottom of its parent. `Screen` has one; only a screen built without it needs this. */
 export function StatusLine() {
   const styles = useStyles();
   const { t } = useTranslation();
   const status = useStatus((state) => state.status);
+  const { largeText } = useRoom();
   if (!useFocused() || !status) return null;
   const { text, action, progress, failed, sticky } = status;
   return (
     <View pointerEvents="box-none" style={styles.place}>
       <View testID="status-line" role="alert" style={styles.line}>
-        <View style={styles.words}>
+        <View style={[styles.words, largeText && styles.whole]}>
           <Text tone={failed ? "danger" : "text"}>{text}</Text>
           {progress !== undefined && <ProgressBar value={progress} label={text} />}
         </View>
@@ -50,6 +52,8 @@ const useStyles = makeStyles((colors) => ({
     width: "100%",
     maxWidth: size.readable,
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     alignItems: "center",
     marginBottom: space.xs,
     backgroundColor: colors.card,
@@ -58,5 +62,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.card,
     boxShadow: "0 4px 16px rgba(11, 11, 11, 0.16)",
   },
-  words: { flex: 1, gap: space.sm, padding: space.md },
+  words: { flexGrow: 1, flexBasis: 0, gap: space.sm, padding: space.md },
+  whole: { flexBasis: "100%" },
 }));
