@@ -21,9 +21,9 @@ test("Plan says when it is offline, and when the server sells nothing", async ()
   await tap("tab-settings");
   phone.network.goOffline();
   await tap("setting-plan");
-  await screen.findByText(/Can't reach the server/u);
+  await screen.findByText(/Can’t reach the server/u);
   await tap("retry");
-  await screen.findByText(/Can't reach the server/u);
+  await screen.findByText(/Can’t reach the server/u);
   await act(async () => phone.network.goOnline());
   await screen.findByText("Purchases are unavailable on this server.");
   expect(screen.queryByTestId("subscribe")).toBeNull();
