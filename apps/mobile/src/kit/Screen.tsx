@@ -48,7 +48,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
   const pushed = !useInTabs() && navigation?.canGoBack();
   const back = onBack ?? (pushed && (() => navigation?.goBack()));
   // Between an arrow and buttons, a small phone has no room for the large title.
-  const crowded = useRoom().cramped && back;
+  const crowded = useRoom().narrow && back;
   if (!title && !back && !actions) return null;
   return (
     <TextScaleLimit value={textScale.inBars}>

@@ -12,7 +12,8 @@ export function useRoom() {
     scale,
     /** Texts that stood side by side now go one below the other. */
     largeText: scale > textScale.inBars,
-    /** A small phone, or any phone with larger text. */
+    narrow: width < NARROW,
+    /** A narrow phone, or any phone with larger text. */
     cramped: width / scale < NARROW,
   };
 }
