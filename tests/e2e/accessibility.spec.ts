@@ -6,8 +6,10 @@ import { defaultPin, expect, signUp, startDemo, test } from "./harness/index.ts"
 import { importAndOpen, madePhotos } from "./harness/library.ts";
 
 async function axeFaults(page) {
+  // Loading axe takes longer than running it, so the first copy serves the whole tour.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
   // The app has no frames, and the other mode opens a second page for each run.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page, axeSource }).setLegacyMode().analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
@@ -89,8 +91,11 @@ async function pathOfSheet(device) {
     watch();
   });
   await device.id("add").click();
+  await device.page.waitForFunction(() => window.sheetPlaces.size > 0);
+  await settle(device.page);
+  const places = await device.page.evaluate(() => [...window.sheetPlaces]);
   await device.id("sheet-close").click();
-  return device.page.evaluate(() => [...window.sheetPlaces]);
+  return places;
 }
 
 test("with reduced motion a sheet does not slide, and a wide screen has more columns", async ({

@@ -153,7 +153,9 @@ async function chatting(tour: Tour, friend: string) {
   await addContact(device, friend);
   await say(device, "Die Fotos vom Wochenende sind da. Soll ich sie dir schicken?");
   await tour.peek("Message menu", "message");
-  await tour.tap("attach", "attach-photos");
+  await tour.tap("record");
+  await expect(device.id("recording")).toContainText(/0:(?!00)/u);
+  await tour.tap("record", "attach", "attach-photos");
   await device.id("item-picker").getByTestId("item-tile").first().click();
   await tour.tap("picker-done");
   await tour.see("Photo Compose", "picture");

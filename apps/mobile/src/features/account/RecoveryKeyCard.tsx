@@ -80,7 +80,7 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: size.border,
     borderRadius: radius.card,
   },
-  group: { minWidth: "25%", textAlign: "center", letterSpacing: 1 },
+  group: { minWidth: "25%", paddingHorizontal: space.xs, textAlign: "center", letterSpacing: 1 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   button: { flexGrow: 1 },
 }));

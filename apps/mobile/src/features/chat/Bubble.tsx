@@ -4,7 +4,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import Timer from "lucide-react-native/icons/timer";
 import { useRef } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { GestureResponderEvent } from "react-native";
 
 import type { Message } from "@photo-vault/chat";
@@ -44,7 +44,7 @@ function Marks({ contact, message }: MessageContext) {
   const { t } = useTranslation("chat");
   const { state, timerSec } = message;
   return (
-    <View style={useStyles().marks}>
+    <View pointerEvents="none" style={useStyles().marks}>
       {timerSec && (
         <View role="img" aria-label={t("timer.mark", { time: t(`timer.${timerSec}`) })}>
           <Icon icon={Timer} size={13} tone="secondary" />
@@ -88,7 +88,7 @@ export function Bubble({ quoted, onScrub, ...context }: BubbleProps) {
   };
   const voice = message.kind === "voice" && !message.oneTime ? message.attachment : null;
   const quote = message.replyToId && (
-    <View testID="quote" style={styles.quote}>
+    <View testID="quote" pointerEvents="none" style={styles.quote}>
       <Text variant="caption" tone="secondary" numberOfLines={2}>
         {quoted && !quoted.oneTime ? summaryOf(quoted) : t("quoteGone")}
       </Text>
@@ -106,6 +106,8 @@ export function Bubble({ quoted, onScrub, ...context }: BubbleProps) {
   }
   return (
     <View testID="message" style={[styles.bubble, styles.voice]}>
+      {/* Behind the player, since a screen reader cannot reach controls inside a button. */}
+      <Tap aria-label={t("kinds.voice")} {...presses} style={StyleSheet.absoluteFill} />
       {quote}
       <VoicePlayer
         id={message.id}
@@ -113,9 +115,7 @@ export function Bubble({ quoted, onScrub, ...context }: BubbleProps) {
         onScrub={onScrub}
         load={async (signal) => playerUrl(await chat.attachments.open(message), voice.mime, signal)}
       />
-      <Tap aria-label={t("kinds.voice")} hitSlop={space.md} {...presses}>
-        <Marks {...context} />
-      </Tap>
+      <Marks {...context} />
     </View>
   );
 }

@@ -24,7 +24,7 @@ export function VoicePlayer({ id, durationMs, load, onScrub }: VoicePlayerProps)
   const shown = held?.at ?? seconds;
 
   return (
-    <View style={styles.row}>
+    <View pointerEvents="box-none" style={styles.row}>
       {loading ? (
         <View style={styles.button}>
           <Spinner />
@@ -54,7 +54,7 @@ export function VoicePlayer({ id, durationMs, load, onScrub }: VoicePlayerProps)
           onScrub?.(false);
         }}
       />
-      <Text variant="caption" testID="voice-time">
+      <Text variant="caption" testID="voice-time" style={styles.time}>
         {formatDuration(shown > 0 ? shown * 1000 : durationMs)}
       </Text>
     </View>
@@ -63,5 +63,6 @@ export function VoicePlayer({ id, durationMs, load, onScrub }: VoicePlayerProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.sm, marginLeft: -space.sm },
+  time: { pointerEvents: "none" },
   button: { width: size.touch, height: size.touch, justifyContent: "center" },
 });

@@ -36,7 +36,9 @@ export function Clock() {
           />
         ))}
       </Dial>
-      <Text style={faceStyles.figure}>{formatDate(now.getTime(), "time")}</Text>
+      <Text maxFontSizeMultiplier={1} style={faceStyles.figure}>
+        {formatDate(now.getTime(), "time")}
+      </Text>
       <Text variant="reading" tone="secondary">
         {formatDate(now.getTime())}
       </Text>

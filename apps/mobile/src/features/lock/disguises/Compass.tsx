@@ -22,7 +22,9 @@ export function Compass() {
           <Path d="M0 27L5 0H-5z" fill={colors.tertiary} />
         </G>
       </Dial>
-      <Text style={faceStyles.figure}>{heading}°</Text>
+      <Text maxFontSizeMultiplier={1} style={faceStyles.figure}>
+        {heading}°
+      </Text>
       <Text tone="secondary">{t("compass.hint")}</Text>
     </View>
   );

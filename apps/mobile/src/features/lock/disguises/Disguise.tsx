@@ -29,6 +29,7 @@ export function Disguise({ variant, onReveal }: { variant: Variant; onReveal: ()
     <Screen quiet testID={`disguise-${variant}`}>
       <Pressable
         role="heading"
+        aria-level={1}
         testID="disguise-title"
         accessibilityActions={[{ name: "longpress" }]}
         style={styles.title}

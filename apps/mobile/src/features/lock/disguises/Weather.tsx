@@ -32,7 +32,7 @@ export function Weather() {
     <>
       <View style={faceStyles.centre}>
         <Icon icon={skies[today.sky]} size={72} />
-        <Text style={faceStyles.figure}>
+        <Text maxFontSizeMultiplier={1} style={faceStyles.figure}>
           {Math.round(today.low + warmth * (today.high - today.low))}°
         </Text>
         <Text variant="reading">{t(`weather.${today.sky}`)}</Text>
