@@ -67,6 +67,8 @@ test("a plan backs up a waiting video, and deleting the account removes it again
   await device.button("Back").click();
   await device.id("tab-vault").click();
 
+  await device.id("album-tile").click();
+  await device.id("item-tile").click();
   await device.button("Upgrade").click();
   await device.id("period-year").click();
   await device.id("tier-pro").click();
@@ -74,7 +76,10 @@ test("a plan backs up a waiting video, and deleting the account removes it again
   await device.id("confirm").click();
   await expect(device.id("current-plan")).toContainText(/Pro.*200\sGB/u);
   await expect(device.id("renewal")).toContainText(String(new Date().getFullYear() + 1));
-  await device.button("Back").click();
+  for (const next of ["viewer", "item-tile", "album-tile"]) {
+    await device.id("back").click();
+    await expect(device.id(next)).toBeVisible();
+  }
   await expect(device.id("album-tile")).toHaveAccessibleName(/Synced/u);
   expect(await pieces()).not.toEqual([]);
 

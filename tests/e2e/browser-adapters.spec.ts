@@ -54,11 +54,17 @@ test("storage outlives a reload, refuses a second tab and reports a full disk", 
   await second.close();
 
   const origin = new URL(page.url()).origin;
-  // The copy of the app's files must have stopped growing. This one is the last.
-  const kept = () =>
-    page.evaluate(async () => (await (await caches.open("app")).keys()).at(-1)?.url);
-  await expect.poll(kept).toContain("streaming-hash");
-  const { usage } = await page.evaluate(() => navigator.storage.estimate());
+  // The copy of the app's files must have stopped growing.
+  let usage;
+  await expect(async () => {
+    const before = usage;
+    const files = await page.evaluate(async () =>
+      (await (await caches.open("app")).keys()).map(({ url }) => url),
+    );
+    ({ usage } = await page.evaluate(() => navigator.storage.estimate()));
+    expect(files.join()).toContain("streaming-hash");
+    expect(usage).toBe(before);
+  }).toPass({ intervals: [1000] });
   await devTools.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: usage });
   await page.reload();
   const after = await page.evaluate(async () => {
