@@ -6,7 +6,7 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   timeout: 300_000,
   expect: { timeout: Number(process.env.E2E_WAIT_MS ?? 60_000) },
-  workers: process.env.CI ? 2 : 1,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
 });
