@@ -56,7 +56,12 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps) {
         {back && <IconButton icon={ChevronLeft} label={t("back")} testID="back" onPress={back} />}
         <View style={styles.titles}>
           {title ? (
-            <Text variant={crowded ? "strong" : "title"} role="heading" numberOfLines={2}>
+            <Text
+              variant={crowded ? "strong" : "title"}
+              role="heading"
+              // Two lines in all, or a grid would jump under the finger as a selection begins.
+              numberOfLines={subtitle ? 1 : 2}
+            >
               {title}
             </Text>
           ) : null}
