@@ -17,8 +17,9 @@ export async function makePdf(pictures: readonly PdfPicture[], options: PdfOptio
   return pdf;
 }
 
-/** Makes a PDF of photos, in the order given, and hands it to the share sheet. */
-export async function exportAsPdf(vault: OpenVault, itemIds: readonly string[]): Promise<void> {
+/** Makes a PDF of photos, in the order given, and hands it to the share sheet. False if a photo must be left out. */
+export async function exportAsPdf(vault: OpenVault, itemIds: readonly string[]): Promise<boolean> {
+  const names = new Map<unknown, string>();
   const stop = new AbortController();
   const cancel = () => stop.abort();
   const onProgress = (progress: number) =>
@@ -30,7 +31,10 @@ export async function exportAsPdf(vault: OpenVault, itemIds: readonly string[]):
     const pictures = itemIds.map((id) => {
       const item = items.get(id);
       if (!item) throw new AppError("notFound");
-      return { mime: item.parts[0].mime, open: () => openOriginal(vault, item, item.parts[0]) };
+      const [part] = item.parts;
+      const picture = { mime: part.mime, open: () => openOriginal(vault, item, part) };
+      names.set(picture, part.name);
+      return picture;
     });
     const pdf = await makePdf(pictures, { signal: stop.signal, onProgress });
     const file = {
@@ -43,6 +47,12 @@ export async function exportAsPdf(vault: OpenVault, itemIds: readonly string[]):
     // After a lock, the status line is another vault's.
     stopIfAborted(stop.signal);
     showStatus(t("pdf.done", { count: pictures.length }));
+    return true;
+  } catch (error) {
+    const name = error instanceof AppError && names.get(error.cause);
+    if (!name) throw error;
+    showStatus(t("pdf.unreadable", { name }), { failed: true });
+    return false;
   } finally {
     vault.signal.removeEventListener("abort", cancel);
   }

@@ -40,13 +40,14 @@ export async function layOutPdf(
   let done = 0;
   let failed = false;
 
-  async function draw({ mime, open }: PdfPicture): Promise<Rendering> {
+  async function draw(picture: PdfPicture): Promise<Rendering> {
+    const { mime, open } = picture;
     stopIfAborted(signal);
     const page = await withOpen(open(), (source) =>
       previews.render(source, mime, edgeFor(pictures.length)),
     );
     stopIfAborted(signal);
-    if (!page) throw new AppError("unreadablePicture");
+    if (!page) throw new AppError("unreadablePicture", { cause: picture });
     if (!failed) onProgress?.(++done / pictures.length);
     return page;
   }

@@ -16,7 +16,7 @@ import type { ImportRow } from "@photo-vault/vault";
 
 import { Icon, makeStyles, ProgressBar, Text, useTranslation } from "../../kit";
 import { useVault } from "../../session/engine";
-import { useLibrary } from "../../session/library";
+import { albumName, useAlbums, useLibrary } from "../../session/library";
 import { stageOf } from "./row-status";
 
 const marks = {
@@ -41,20 +41,31 @@ export const ImportRowView = memo(function ImportRowView({ row }: { row: ImportR
   const stage = useStore(removal.state, (state) =>
     row.state === "failed" ? "failed" : stageOf({ ...row, state: row.state }, item, state),
   );
-  return <RowFace row={row} stage={stage} />;
+  return <RowFace row={row} stage={stage} albumId={item?.albumId} />;
 });
+
+/** A duplicate stays where it was, so the row says where to look. */
+function Duplicate({ albumId }: { albumId?: string }) {
+  const { t } = useTranslation("import");
+  const albums = [...(useAlbums("photos").data ?? []), ...(useAlbums("documents").data ?? [])];
+  const album = albums.find(({ id }) => id === albumId);
+  return album ? t("row.duplicateIn", { name: albumName(album) }) : t("row.duplicate");
+}
 
 /** Apart, since every stored item makes each row ask again, and nearly always for the same stage. */
 const RowFace = memo(function RowFace({
   row,
   stage,
+  albumId,
 }: {
   row: ImportRow;
   stage: keyof typeof marks;
+  albumId?: string;
 }) {
   const styles = useStyles();
   const { t } = useTranslation(["import", "errors"]);
   const name = row.name ?? t("row.protected");
+  const words = stage === "failed" ? t(`errors:${row.error ?? "unknown"}`) : t(`row.${stage}`);
   const [icon, tone] = marks[stage];
   return (
     <View testID="import-row" style={styles.row}>
@@ -63,7 +74,7 @@ const RowFace = memo(function RowFace({
           {name}
         </Text>
         <Text variant="caption" tone={stage === "failed" ? "danger" : "secondary"}>
-          {stage === "failed" ? t(`errors:${row.error ?? "unknown"}`) : t(`row.${stage}`)}
+          {stage === "duplicate" ? <Duplicate albumId={albumId} /> : words}
         </Text>
       </View>
       {stage === "working" ? (

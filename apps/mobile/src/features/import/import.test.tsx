@@ -1,9 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { expect, test } from "vitest";
 
+import { sourceOf } from "@photo-vault/core";
 import { makeJpeg } from "@photo-vault/test-kit";
 
+import { services } from "../../session/services";
 import { phone, renderVault, tap } from "../../testing/app";
 
 test("a kept original is listed with its reason, and removal says what this platform does", async () => {
@@ -29,4 +31,15 @@ test("a kept original is listed with its reason, and removal says what this plat
   await tap("remove-originals");
   expect(await screen.findByText("Verified, original removed")).toBeTruthy();
   expect(phone.gallery.assets.size).toBe(0);
+});
+
+test("a duplicate's row says which album holds it", async () => {
+  const vault = await renderVault();
+  const file = { name: "passport.jpg", open: async () => sourceOf(makeJpeg({ seed: 1 })) };
+  await act(() => vault.imports.fromFiles([file], { albumId: "imported" }));
+  await act(() => services().shareIn.receive([file]));
+  await screen.findByTestId("share-in-file");
+  await tap("share-in-documents");
+  await userEvent.press((await screen.findAllByText("Documents")).at(-1));
+  expect(await screen.findByText("Already in “Imported”")).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import LogOut from "lucide-react-native/icons/log-out";
 import Users from "lucide-react-native/icons/users";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { space } from "@photo-vault/design";
@@ -41,7 +41,7 @@ function MemberButton({ share, onGone }: { share: Share; onGone: () => void }) {
     return <IconButton icon={Users} testID="manage-guests" label={t("guests")} onPress={manage} />;
   }
   // The vault album that it was made from has been deleted.
-  const stop = async () => (await stopSharing(sharing, share.id)) && onGone();
+  const stop = () => stopSharing(sharing, share.id);
   return <IconButton icon={LogOut} testID="stop-sharing" label={t("stop")} onPress={stop} />;
 }
 
@@ -51,6 +51,15 @@ export function SharedAlbumScreen({ route, navigation }: ScreenProps<"SharedAlbu
   const sharing = useSharing();
   const { album, share, items, error } = useSharedAlbum(shareId);
   useEffect(() => void album.refresh(), [album]);
+
+  // An owner who stops sharing needs no notice meant for guests.
+  const isOwner = share?.role === "owner";
+  const wasOwner = useRef(false);
+  useEffect(() => {
+    if (isOwner) wasOwner.current = true;
+    else if (wasOwner.current && error === "notFound" && navigation.isFocused())
+      navigation.goBack();
+  }, [isOwner, error, navigation]);
 
   const rows = useMemo(() => items?.map((item) => rowOf(item, "synced")) ?? [], [items]);
   const guestNames = useMemo(
@@ -73,7 +82,6 @@ export function SharedAlbumScreen({ route, navigation }: ScreenProps<"SharedAlbu
     return <Empty inset title={t("empty")} body={t(`emptyHelp.${share.role}`)} />;
   }
 
-  const isOwner = share?.role === "owner";
   return (
     <Screen
       wide

@@ -26,3 +26,17 @@ test("a guest accepts an invitation, sees the album, and is told when it is out 
   expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
   expect(screen.queryByTestId("shared-add")).toBeNull();
 });
+
+test("an owner who stops sharing from the shared view returns to the list", async () => {
+  const { engine, server } = await renderAccount("ada");
+  await Device.signUp(server, "bob");
+  const { albums, sharing } = engine.state.getState().vault;
+  await act(async () => {
+    const albumId = await albums.create("photos", "Paris");
+    await sharing.invite({ albumId, username: "bob", role: "view" });
+  });
+  for (const id of ["open-shared", "shared-album-row", "manage-guests", "stop-sharing", "confirm"])
+    await tap(id);
+  expect(await screen.findByText("No shared albums")).toBeOnTheScreen();
+  expect(screen.queryByText("No longer shared")).toBeNull();
+});

@@ -109,3 +109,25 @@ test("a deleted album takes its sub-album's items to the Trash, and Undo brings 
   await userEvent.press(await screen.findByRole("button", { name: "Undo" }));
   await screen.findByRole("button", { name: "Trips, 2 items" });
 });
+
+test("a photo moves from an album to a document folder", async () => {
+  const { vault, ids } = await vaultWith({ imported: 1 });
+  const folderId = await act(() => vault.albums.create("documents", "Taxes"));
+  for (const id of ["album-tile", "select", "select-all", "action-more", "action-move"])
+    await tap(id);
+  await userEvent.press(await screen.findByText("A document folder…"));
+  await userEvent.press(await screen.findByText("Taxes"));
+  await waitFor(async () => expect(await itemIdsIn(vault, [folderId])).toEqual(ids.imported));
+});
+
+test("a picture that cannot go into a PDF is named, and the selection stays", async () => {
+  const { vault, ids } = await vaultWith({ imported: 1 });
+  const { parts } = await vault.items.get(ids.imported[0]);
+  phone.previews.undecodable.add("image/jpeg");
+  for (const id of ["album-tile", "select", "select-all", "action-more", "action-pdf"])
+    await tap(id);
+  expect(
+    await screen.findByText(`can’t read “${parts[0].name}”`, { exact: false }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText("1 selected")).toBeOnTheScreen();
+});

@@ -49,6 +49,7 @@ async function move({ vault, rows }: ItemContext) {
   const albumId = await pickAlbum(vault, {
     title: t("moveTo"),
     section: inPhotos ? "photos" : "documents",
+    eitherSection: !hasDocument(rows),
     except: from.size === 1 ? rows[0]?.albumId : undefined,
   });
   if (!albumId) return false;

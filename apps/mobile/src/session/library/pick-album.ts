@@ -1,5 +1,7 @@
+import FileText from "lucide-react-native/icons/file-text";
 import Folder from "lucide-react-native/icons/folder";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
+import Images from "lucide-react-native/icons/images";
 import Users from "lucide-react-native/icons/users";
 
 import { limits } from "@photo-vault/core";
@@ -47,19 +49,37 @@ export function albumOptions(
     ]);
 }
 
+interface AlbumChoice {
+  title: string;
+  section?: Section;
+  except?: string;
+  /** Also offers the way from albums to document folders, or back. */
+  eitherSection?: boolean;
+}
+
+const otherSections = {
+  photos: { section: "documents", icon: FileText },
+  documents: { section: "photos", icon: Images },
+} as const;
+
 /** Lets the user choose an album, or make one. The protected albums are never offered. */
 export async function pickAlbum(
   vault: OpenVault,
-  { title, section = "photos", except }: { title: string; section?: Section; except?: string },
+  { title, section = "photos", except, eitherSection }: AlbumChoice,
 ): Promise<string | null> {
   const NEW = "";
+  const OTHER = " ";
+  const other = otherSections[section];
   const existing = albumOptions(await albumOverviews(vault, section));
+  const elsewhere = { value: OTHER, label: t(`elsewhere.${other.section}`), icon: other.icon };
   const choice = await chooseOption({
     title,
     options: [
       { value: NEW, label: t(`new.${section}`), icon: FolderPlus },
       ...existing.filter(({ value }) => value !== except),
+      ...(eitherSection ? [elsewhere] : []),
     ],
   });
+  if (choice === OTHER) return pickAlbum(vault, { title, section: other.section });
   return choice === NEW ? askNewAlbum(vault, section) : choice;
 }
