@@ -76,7 +76,8 @@ test("the viewer pages, zooms and saves; stealth and the lock leave no picture",
   };
   await startDemo(device);
   await importAndOpen(device, photos);
-  await device.id("item-tile").first().click();
+  // The second click lands on the viewer, and must not hide its bars.
+  await device.id("item-tile").first().dblclick();
   await expect(device.id("viewer-original")).toBeVisible();
   const first = await savedName();
 
@@ -128,4 +129,21 @@ test("the viewer pages, zooms and saves; stealth and the lock leave no picture",
   await device.id("save-files").click();
   await expect(device.id("status-line")).toContainText("3 originals saved");
   expect(await device.galleryNames()).toHaveLength(6);
+});
+
+test("the browser's Back closes a sheet, then each screen, and leaves the app last", async ({
+  device,
+}) => {
+  await startDemo(device);
+  await importAndOpen(device, madePhotos(1));
+  await device.id("album-more").click();
+  for (const leaving of ["album-save", "album-screen"]) {
+    await expect(device.id(leaving)).toBeVisible();
+    await device.page.evaluate(() => history.back());
+    await expect(device.id(leaving)).toBeHidden();
+    await device.page.waitForFunction(() => history.state !== null);
+  }
+  await expect(device.id("vault-screen")).toBeVisible();
+  await device.page.evaluate(() => history.back());
+  await expect(device.page).toHaveURL("about:blank");
 });

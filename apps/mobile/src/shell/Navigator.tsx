@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
@@ -7,6 +11,7 @@ import { useTheme } from "../kit";
 import { useAwakeWhileWorking } from "../session/use-awake-while-working";
 import { stackScreens } from "./screens";
 import { Tabs } from "./Tabs";
+import { useBrowserBack } from "./use-browser-back";
 
 const Stack = createNativeStackNavigator();
 
@@ -19,6 +24,8 @@ const screens = stackScreens as unknown as Record<
 /** The screens of an open vault. */
 export function Navigator() {
   const { colors, dark } = useTheme();
+  const navigation = useNavigationContainerRef();
+  useBrowserBack(navigation);
   useAwakeWhileWorking();
   const theme = {
     ...DefaultTheme,
@@ -27,7 +34,7 @@ export function Navigator() {
   };
   // A browser keeps titles in its history, so they never name a screen.
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(screens).map(([name, { load, options }]) => (

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import {
   useCompetingGestures,
   useExclusiveGestures,
@@ -19,6 +19,8 @@ import type { Size } from "./zoom-model";
 const SETTLE = { duration: motion.enterMs };
 const DECIDE_DISTANCE = 6;
 const CLOSE_DISTANCE = 120;
+/** A tap this soon is the second half of a double tap on the tile, and must not hide the bars. */
+const OPENING_MS = 500;
 
 export interface StageEvents {
   onStep: (step: -1 | 1) => void;
@@ -138,15 +140,16 @@ export function useStageGestures(stage: Stage) {
     },
   });
 
-  const onButton = useRef(false);
+  const [openedAt] = useState(() => performance.now());
+  const ignored = useRef(false);
   const tap = useTapGesture({
     disableReanimated: true,
     maxDistance: 10,
     onBegin: () => {
-      onButton.current = false;
+      ignored.current = performance.now() - openedAt < OPENING_MS;
     },
     onActivate: () => {
-      if (!onButton.current) onTap();
+      if (!ignored.current) onTap();
     },
   });
 
@@ -168,7 +171,7 @@ export function useStageGestures(stage: Stage) {
       transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
     })),
     skipTap: () => {
-      onButton.current = true;
+      ignored.current = true;
     },
     zoomBy: (factor: number) =>
       zoomAbout(

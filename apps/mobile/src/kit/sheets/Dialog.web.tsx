@@ -41,6 +41,7 @@ export function Dialog({ label, onClose, children }: DialogProps) {
   // In the capture phase, since a text input keeps its keys to itself.
   const closeOnEscape = (event: KeyboardEvent) => {
     if (event.key !== "Escape") return;
+    event.preventDefault();
     event.stopPropagation();
     onClose();
   };

@@ -25,7 +25,7 @@ function dismissAll() {
  * does any question or status that comes later.
  */
 export function Overlays({ children, mute }: { children: ReactNode; mute?: boolean }) {
-  const covered = useOpenDialogs((count) => count > 0);
+  const covered = useOpenDialogs((ids) => ids.length > 0);
   useLayoutEffect(() => {
     // Work that ends just after a lock may still ask or report. The next vault must not see that.
     dismissAll();

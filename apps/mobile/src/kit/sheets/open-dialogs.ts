@@ -1,9 +1,9 @@
 import { create } from "zustand";
 
-/** Android has no modal views, so the screens are hidden from TalkBack while this is above zero. */
-export const useOpenDialogs = create<number>(() => 0);
+/** The top one is last. Android has no modal views, so all below it is hidden from TalkBack. */
+export const useOpenDialogs = create<readonly string[]>(() => []);
 
-export function countDialog(): () => void {
-  useOpenDialogs.setState((count) => count + 1);
-  return () => useOpenDialogs.setState((count) => count - 1);
+export function listDialog(id: string): () => void {
+  useOpenDialogs.setState((ids) => [...ids, id], true);
+  return () => useOpenDialogs.setState((ids) => ids.filter((other) => other !== id), true);
 }
