@@ -47,7 +47,7 @@ export { rerun } from "./cloud/rerun.ts";
 export { inspect } from "./import/inspect.ts";
 export { renderPreview } from "./media/preview.ts";
 export { migrate, type Migrations } from "./storage/migrate.ts";
-export { LIST, listOf } from "./storage/sql.ts";
+export { batchesOf, LIST, listOf } from "./storage/sql.ts";
 export type { ItemSource } from "./library/item-source.ts";
 export type { SharedItem } from "./sharing/shared-record.ts";
 export type { Share } from "./sharing/shares.ts";

@@ -1,6 +1,6 @@
 import type { Db } from "../db/schema.ts";
 
-const PAGE = 500;
+const PAGE = 1000;
 const EMPTY_FEED = { position: 0, mark: "0" };
 
 const marksOf = (db: Db, userId: string) =>

@@ -34,6 +34,10 @@ const areas = {
 /** Call once a launch for each slot. */
 export async function openSlot(ports: Ports, name: string): Promise<Slot> {
   const db = await ports.databases.open(name);
+  // Random ids scatter each commit over the indexes. With room for them in memory and in the log,
+  // a large sync rewrites their pages far less often.
+  await db.query("PRAGMA cache_size = -16000");
+  await db.query("PRAGMA wal_autocheckpoint = 8000");
   for (const [area, steps] of Object.entries(areas)) await migrate(db, area, steps);
   const files = new SealedFiles(ports, db, name);
   await files.discardLeftovers();
