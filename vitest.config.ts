@@ -45,6 +45,7 @@ const screensOn = (platform: "ios" | "android") => ({
 
 export default defineConfig({
   test: {
+    maxWorkers: "100%",
     onConsoleLog: (log) => !noise.test(log),
     expect: { requireAssertions: true },
     projects: [
