@@ -60,6 +60,8 @@ export class Device {
     const cameraAnswer = camera ? "--use-fake-ui-for-media-stream" : "--deny-permission-prompts";
     const context = await chromium.launchPersistentContext(profile, {
       executablePath: findChromium(),
+      // In a locale without UTF-8, Chromium drops a download's name unless it is ASCII.
+      env: { ...process.env, LC_ALL: "C.UTF-8" },
       args: [...switches, cameraAnswer, ...args],
       baseURL: origin,
       viewport: { width: 390, height: 844 },
